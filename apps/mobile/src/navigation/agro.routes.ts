@@ -1,0 +1,3 @@
+export type AgroRoutes = {
+  AgroReport: { flightId: string };
+};

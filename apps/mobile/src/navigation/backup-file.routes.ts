@@ -1,0 +1,3 @@
+export type BackupFileRoutes = {
+  BackupFile: undefined;
+};

@@ -1,0 +1,3 @@
+export type CampusRoutes = {
+  Course: { courseId: string };
+};

@@ -1,0 +1,3 @@
+export type ChecklistsRoutes = {
+  Checklists: undefined;
+};

@@ -1,0 +1,3 @@
+export type CloudBackupRoutes = {
+  CloudBackup: undefined;
+};

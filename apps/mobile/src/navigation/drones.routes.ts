@@ -1,0 +1,4 @@
+export type DronesRoutes = {
+  Drones: undefined;
+  DroneForm: { droneId?: string } | undefined;
+};

@@ -1,0 +1,4 @@
+export type FlightDocumentsRoutes = {
+  LogbookExport: undefined;
+  FlightStory: { flightId: string };
+};

@@ -1,0 +1,3 @@
+export type FlightModeRoutes = {
+  FlightClosing: { flightId: string };
+};

@@ -1,0 +1,4 @@
+export type GlossaryRoutes = {
+  Glossary: undefined;
+  GlossaryTerm: { termId: string };
+};

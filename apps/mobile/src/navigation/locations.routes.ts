@@ -1,0 +1,3 @@
+export type LocationsRoutes = {
+  LocationPicker: undefined;
+};

@@ -1,0 +1,4 @@
+export type LogImportRoutes = {
+  LogImport: { flightId?: string } | undefined;
+  Replay: { logImportId: string };
+};

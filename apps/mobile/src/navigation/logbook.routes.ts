@@ -1,0 +1,4 @@
+export type LogbookRoutes = {
+  FlightDetail: { flightId: string };
+  FlightForm: { flightId?: string } | undefined;
+};

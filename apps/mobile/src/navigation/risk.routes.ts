@@ -1,0 +1,3 @@
+export type RiskRoutes = {
+  RiskAssessments: { kind: 'matrix' | 'sora' };
+};

@@ -1,0 +1,3 @@
+export type TrafficRoutes = {
+  Traffic: undefined;
+};

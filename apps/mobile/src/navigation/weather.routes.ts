@@ -1,0 +1,3 @@
+export type WeatherRoutes = {
+  Weather: undefined;
+};

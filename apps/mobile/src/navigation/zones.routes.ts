@@ -1,0 +1,3 @@
+export type ZonesRoutes = {
+  Zones: undefined;
+};
