@@ -1,0 +1,10 @@
+import { createContext, use } from 'react';
+import type { AppDependencies } from './app-dependencies';
+
+export const DependenciesContext = createContext<AppDependencies | null>(null);
+
+export function useDependencies(): AppDependencies {
+  const dependencies = use(DependenciesContext);
+  if (!dependencies) throw new Error('useDependencies was called outside DependenciesContext');
+  return dependencies;
+}
