@@ -1,4 +1,5 @@
 export type DronesRoutes = {
   Drones: undefined;
-  DroneForm: { droneId?: string } | undefined;
+  /** `model` and `serialNumber` prefill a new drone. */
+  DroneForm: { droneId?: string; model?: string; serialNumber?: string } | undefined;
 };
