@@ -1,0 +1,61 @@
+import { parseDecimal } from '@hoverbook/core/decimal';
+import { NUMBER_FIELDS } from './csv-dialects';
+import type { CsvColumn, CsvHeader } from './csv-header';
+import { type CsvRow, readTextCell } from './csv-rows';
+import { LogParseError } from './log-parse-error';
+
+/** Captures a separator that cannot be a thousands separator. */
+const DECIMAL_SEPARATOR_PATTERN = /^-?(?:0([.,])\d+|\d+([.,])(?:\d{1,2}|\d{4,}))$/;
+const NUMBER_START_PATTERN = /^["'=(+\-−–.,]{0,3}\d/;
+
+/** Returns the cell in SI units, or NaN if it is absent, empty or text. */
+export type NumberCellReader = (row: CsvRow, column: CsvColumn | undefined) => number;
+
+/** Returns `null` if `rows` use both separators. */
+function detectDecimalSeparator(rows: readonly CsvRow[], header: CsvHeader): string | null {
+  const separators = new Set<string>();
+  for (const row of rows) {
+    for (const field of NUMBER_FIELDS) {
+      const match = DECIMAL_SEPARATOR_PATTERN.exec(readTextCell(row, header.columns[field]));
+      const separator = match?.[1] ?? match?.[2];
+      if (separator) separators.add(separator);
+    }
+  }
+  const [separator = '.'] = separators;
+  return separators.size > 1 ? null : separator;
+}
+
+function parseNumber(text: string, decimalSeparator: string | null): number {
+  let plainValue = Number.NaN;
+  if (decimalSeparator === '.') plainValue = Number(text);
+  if (decimalSeparator === ',' && !text.includes('.')) plainValue = Number(text.replace(',', '.'));
+  if (!Number.isNaN(plainValue)) return plainValue;
+
+  // With a known decimal separator, the other one in "1,700" or "1.700" groups thousands.
+  const result = parseDecimal(text, {
+    isInteger: decimalSeparator !== null && !text.includes(decimalSeparator),
+  });
+  if (result.status === 'valid') return result.value;
+  return Number.NaN;
+}
+
+/** `firstRows` reveal whether a spreadsheet saved the file with decimal commas. */
+export function createNumberCellReader(
+  firstRows: readonly CsvRow[],
+  header: CsvHeader,
+): NumberCellReader {
+  const decimalSeparator = detectDecimalSeparator(firstRows, header);
+  return (row, column) => {
+    const text = readTextCell(row, column);
+    if (!column || text === '') return Number.NaN;
+    const value = parseNumber(text.replace('−', '-'), decimalSeparator);
+    if (Number.isFinite(value)) return value * column.factor;
+    // Airdata fills some numeric columns with advertising text.
+    if (!NUMBER_START_PATTERN.test(text)) return Number.NaN;
+    throw new LogParseError('invalid_number', {
+      row: row.number,
+      column: column.title,
+      value: text,
+    });
+  };
+}
