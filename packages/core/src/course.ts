@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { campusIdSchema, lessonBlockSchema, mediaSchema, webUrlSchema } from './lesson-block';
+import {
+  campusIdSchema,
+  lessonBlockSchema,
+  type Media,
+  mediaSchema,
+  webUrlSchema,
+} from './lesson-block';
 import { isoInstantSchema } from './time';
 
 /** `null` while unlocked. An empty string means locked with no stated reason. */
@@ -88,6 +94,12 @@ export const certificateSchema = z.object({
   pdfUrl: webUrlSchema,
 });
 
+/** The `campusSync` field of a user document. `courseIds` is in the campus's order. */
+export const syncStateSchema = z.object({
+  syncedAt: isoInstantSchema,
+  courseIds: z.array(campusIdSchema),
+});
+
 export const campusContentSchema = z.object({
   syncedAt: isoInstantSchema,
   courses: z.array(courseSchema),
@@ -103,6 +115,7 @@ export type LiveClass = z.infer<typeof liveClassSchema>;
 export type CourseModule = z.infer<typeof courseModuleSchema>;
 export type Course = z.infer<typeof courseSchema>;
 export type Certificate = z.infer<typeof certificateSchema>;
+export type SyncState = z.infer<typeof syncStateSchema>;
 export type CampusContent = z.infer<typeof campusContentSchema>;
 
 export const LESSON_TYPE_BY_CONTENT_KIND: Record<LessonContent['kind'], Lesson['type']> = {
@@ -118,3 +131,13 @@ export const LESSON_TYPE_BY_CONTENT_KIND: Record<LessonContent['kind'], Lesson['
   certificate: 'activity',
   'campus-page': 'activity',
 };
+
+function listLessonMedia(content: LessonContent): Media[] {
+  if ('media' in content) return [content.media];
+  if (!('blocks' in content)) return [];
+  return content.blocks.flatMap((block) => (block.type === 'image' ? [block.media] : []));
+}
+
+export function findLessonMedia(content: LessonContent, mediaId: string): Media | undefined {
+  return listLessonMedia(content).find(({ id }) => id === mediaId);
+}

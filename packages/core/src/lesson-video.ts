@@ -67,6 +67,10 @@ export type LessonVideo = z.infer<typeof lessonVideoSchema>;
 export type PlayableVideo = Extract<LessonVideo, { status: 'playable' }>;
 export type VideoResult = z.infer<typeof videoResultSchema>;
 
+export function createPlainVideo(url: string): PlayableVideo {
+  return { status: 'playable', url, questions: [], captions: [], seekRestriction: 'none' };
+}
+
 export interface AnswerScore {
   score: number;
   maxScore: number;
