@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { type ForegroundColor, useForegroundColor } from '../theme/foreground';
+import { fontFamilies, type FontWeight, type TextVariant, typography } from '../theme/tokens';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ForegroundColor;
+  weight?: FontWeight;
+  align?: 'left' | 'center' | 'right';
+  /** Equal-width digits, for tables and timers. */
+  isTabular?: boolean;
+  /** Takes the free space of a row. */
+  fill?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'primary',
+  weight = typography[variant].weight,
+  align,
+  isTabular = false,
+  fill = false,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const { fontSize, lineHeight, letterSpacing, maxScale } = typography[variant];
+  const variantStyle = {
+    color: useForegroundColor(color),
+    fontFamily: fontFamilies[weight],
+    fontSize,
+    lineHeight,
+    letterSpacing,
+    textAlign: align,
+  };
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxScale}
+      style={[styles.text, variantStyle, isTabular && styles.tabular, fill && styles.fill, style]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, includeFontPadding: false },
+  tabular: { fontVariant: ['tabular-nums'] },
+  fill: { flex: 1 },
+});
