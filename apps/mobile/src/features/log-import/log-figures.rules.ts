@@ -17,7 +17,7 @@ export interface FlightLogFigures {
 
 export const KMH_PER_MS = 3.6;
 
-export function sortLogsByStart(logs: readonly LogImport[]): LogImport[] {
+export function sortLogsByStart<T extends { startAt: string }>(logs: readonly T[]): T[] {
   return [...logs].sort((first, second) => Date.parse(first.startAt) - Date.parse(second.startAt));
 }
 

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@hoverbook/core/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, toIsoInstant } from '@hoverbook/core/time';
 import dayjs, { extend } from 'dayjs';
 import customParseFormatPlugin from 'dayjs/plugin/customParseFormat';
 import utcPlugin from 'dayjs/plugin/utc';
@@ -23,6 +23,15 @@ const UNAMBIGUOUS_FORMATS = [
 ];
 const MONTH_FIRST_FORMATS = ['M D YYYY', 'M D YY'];
 const DAY_FIRST_FORMATS = ['D M YYYY', 'D M YY'];
+
+const SERIAL_DATE_PATTERN = /^\d{5}[.,]\d{5,}$/;
+const SERIAL_DATE_EPOCH_MS = Date.UTC(1899, 11, 30);
+
+/** A spreadsheet writes an unformatted date as a number of days. Other text is returned as is. */
+function expandSerialDate(text: string): string {
+  if (!SERIAL_DATE_PATTERN.test(text)) return text;
+  return toIsoInstant(SERIAL_DATE_EPOCH_MS + Math.round(Number(text.replace(',', '.')) * DAY_MS));
+}
 
 /** Returns the UTC midnight of each distinct reading of `dateText`, the month-first one first. */
 function listDateReadings(dateText: string): number[] {
@@ -68,7 +77,7 @@ export class CsvStartFinder {
     if (!/\d/.test(timeText) || text === this.previousText) return;
     this.previousText = text;
 
-    const match = CLOCK_PATTERN.exec(text);
+    const match = CLOCK_PATTERN.exec(expandSerialDate(text));
     const [dateMs, otherDateMs] = this.getDateReadings(match?.[1] ?? '');
     const errorDetails = { row: row.number, value: text };
     if (!match || dateMs === undefined) throw new LogParseError('invalid_date', errorDetails);

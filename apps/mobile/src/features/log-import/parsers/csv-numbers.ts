@@ -6,7 +6,8 @@ import { LogParseError } from './log-parse-error';
 
 /** Captures a separator that cannot be a thousands separator. */
 const DECIMAL_SEPARATOR_PATTERN = /^-?(?:0([.,])\d+|\d+([.,])(?:\d{1,2}|\d{4,}))$/;
-const NUMBER_START_PATTERN = /^["'=(+\-−–.,]{0,3}\d/;
+/** Matches "n/a" and the like, and the advertising sentences in Airdata's numeric columns. */
+const PLACEHOLDER_PATTERN = /^\D*$|^([a-z]+ ){3}/i;
 
 /** Returns the cell in SI units, or NaN if it is absent, empty or text. */
 export type NumberCellReader = (row: CsvRow, column: CsvColumn | undefined) => number;
@@ -31,6 +32,9 @@ function parseNumber(text: string, decimalSeparator: string | null): number {
   if (decimalSeparator === ',' && !text.includes('.')) plainValue = Number(text.replace(',', '.'));
   if (!Number.isNaN(plainValue)) return plainValue;
 
+  const asciiText = text.normalize('NFKC').replaceAll('−', '-');
+  if (asciiText !== text) return parseNumber(asciiText, decimalSeparator);
+
   // With a known decimal separator, the other one in "1,700" or "1.700" groups thousands.
   const result = parseDecimal(text, {
     isInteger: decimalSeparator !== null && !text.includes(decimalSeparator),
@@ -48,10 +52,9 @@ export function createNumberCellReader(
   return (row, column) => {
     const text = readTextCell(row, column);
     if (!column || text === '') return Number.NaN;
-    const value = parseNumber(text.replace('−', '-'), decimalSeparator);
+    const value = parseNumber(text, decimalSeparator);
     if (Number.isFinite(value)) return value * column.factor;
-    // Airdata fills some numeric columns with advertising text.
-    if (!NUMBER_START_PATTERN.test(text)) return Number.NaN;
+    if (PLACEHOLDER_PATTERN.test(text)) return Number.NaN;
     throw new LogParseError('invalid_number', {
       row: row.number,
       column: column.title,

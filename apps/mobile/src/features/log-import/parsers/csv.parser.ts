@@ -1,6 +1,6 @@
 import { identifyAircraft } from './aircraft-identity';
 import { CsvStartFinder } from './csv-clock';
-import type { CsvHeader } from './csv-header';
+import type { CsvColumn, CsvHeader } from './csv-header';
 import { createNumberCellReader, type NumberCellReader } from './csv-numbers';
 import { type CsvRow, readRowBatches, readTextCell } from './csv-rows';
 import { LogParseError } from './log-parse-error';
@@ -34,6 +34,11 @@ function readRawSample(
   };
 }
 
+/** A word where the date belongs marks a row that a spreadsheet user added, such as "Total". */
+function hasLabel(row: CsvRow, dateColumn: CsvColumn | undefined): boolean {
+  return /^\D{4,}$/.test(readTextCell(row, dateColumn));
+}
+
 class RowCollector {
   private readonly samples: LogSample[] = [];
   private readonly convertFlightTime = createElapsedTimeConverter();
@@ -55,6 +60,7 @@ class RowCollector {
       this.isTruncated = true;
       return;
     }
+    if (hasLabel(row, columns.date ?? columns.clock)) return;
     const timeS = readNumber(row, columns.time);
     if (Number.isNaN(timeS)) return;
 

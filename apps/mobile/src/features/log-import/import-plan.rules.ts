@@ -1,0 +1,219 @@
+import { toIsoInstant } from '@hoverbook/core/time';
+import type { Drone } from '../drones/drone.schema';
+import {
+  areSerialsConflicting,
+  areSerialsEqual,
+  findDroneByModel,
+  findDroneBySerial,
+} from './drone-match.rules';
+import {
+  createFlightFromLog,
+  type FlightInput,
+  linkLogToFlight,
+  listOverlappingFlights,
+} from './flight-link.rules';
+import type { LogCandidate, LogInput } from './log-candidate.rules';
+import {
+  findConcurrentLog,
+  findSameRecording,
+  hasSameContent,
+  mergeTrack,
+} from './log-duplicate.rules';
+import { arePeriodsConcurrent, getLogPeriod } from './log-period.rules';
+
+/** What the pilot decided about one file. Each field overrides a suggestion. */
+export interface ImportChoice {
+  startMs?: number;
+  isStartConfirmed?: boolean;
+  flightId?: string;
+  droneId?: string;
+  /** The file was reported as a duplicate, but records another flight. */
+  isDistinct?: boolean;
+}
+
+export interface ImportContext {
+  logs: readonly LogInput[];
+  flights: readonly FlightInput[];
+  drones: readonly Drone[];
+  /** Suggested for a file that does not identify its aircraft. */
+  defaultDroneId: string | undefined;
+  /** The flight from which the import was opened. */
+  defaultFlightId: string | undefined;
+  /** Shown for a file without a clock until the pilot enters its start. */
+  defaultStartMs: number;
+  hasSamplesFile: (samplesPath: string) => boolean;
+}
+
+export interface PlannedImport {
+  candidate: LogCandidate;
+  /** `add_track` completes a saved log; `duplicate` saves nothing. */
+  action: 'create_flight' | 'link_flight' | 'add_track' | 'duplicate';
+  /** The log and its flight as they are after the save. */
+  log: LogInput;
+  flight: FlightInput;
+  /** The saved flights, and those that the previous files create. */
+  linkableFlights: readonly FlightInput[];
+  /** The file's start with the pilot's correction; `null` while neither gives one. */
+  startMs: number | null;
+  /** What the pilot has to answer before the file can be saved. */
+  pendingInput: 'start' | 'drone' | null;
+}
+
+type Placement = Pick<PlannedImport, 'action' | 'log'>;
+
+/** Formats that identify the aircraft come first, so that the others can join their flights. */
+const FORMAT_ORDER = ['binary', 'encrypted', 'csv', 'srt'];
+
+function compareCandidates(first: LogCandidate, second: LogCandidate): number {
+  const formatDifference =
+    FORMAT_ORDER.indexOf(first.content.format) - FORMAT_ORDER.indexOf(second.content.format);
+  return formatDifference || (first.startMs ?? 0) - (second.startMs ?? 0);
+}
+
+function hasTrack({ samplesPath }: LogInput, context: ImportContext): boolean {
+  return samplesPath !== null && context.hasSamplesFile(samplesPath);
+}
+
+function findFlight(flightId: string | undefined, context: ImportContext): FlightInput | undefined {
+  return context.flights.find(({ id }) => id === flightId);
+}
+
+function placeRepeatedLog(savedLog: LogInput, log: LogInput, context: ImportContext): Placement {
+  const isMoreComplete =
+    savedLog.isTruncated && (!log.isTruncated || log.durationS > savedLog.durationS);
+  return log.samplesPath !== null && (!hasTrack(savedLog, context) || isMoreComplete)
+    ? { action: 'add_track', log: mergeTrack(savedLog, log) }
+    : { action: 'duplicate', log: savedLog };
+}
+
+/** Returns `undefined` if no other log records the flight at the time of `log`. */
+function placeByTime(log: LogInput, context: ImportContext): Placement | undefined {
+  const savedLog = findSameRecording(context.logs, log);
+  if (savedLog) return placeRepeatedLog(savedLog, log, context);
+
+  const concurrentLog = findConcurrentLog(context.logs, log);
+  if (!concurrentLog) return undefined;
+  const linkedLog = { ...log, flightId: concurrentLog.flightId };
+  if (log.format !== 'srt') return { action: 'link_flight', log: linkedLog };
+  return hasTrack(concurrentLog, context)
+    ? { action: 'duplicate', log: concurrentLog }
+    : { action: 'add_track', log: linkedLog };
+}
+
+/** Skips a flight whose drone or logs show that it was flown with another aircraft. */
+function suggestFlight(log: LogInput, context: ImportContext): FlightInput | undefined {
+  const drone = findDroneBySerial(context.drones, log.droneSerial);
+  const isOtherAircraft = (other: LogInput): boolean =>
+    areSerialsConflicting(other.droneSerial, log.droneSerial) ||
+    arePeriodsConcurrent(getLogPeriod(other), getLogPeriod(log));
+  return listOverlappingFlights(context.flights, log).find(
+    (flight) =>
+      (!drone || drone.id === flight.droneId) &&
+      !context.logs.some((other) => other.flightId === flight.id && isOtherAircraft(other)),
+  );
+}
+
+/** A log can name the flight controller, not the airframe, so earlier imports are also searched. */
+function suggestDroneId({ aircraft }: LogCandidate, context: ImportContext): string | undefined {
+  const earlierLog = context.logs.findLast((log) =>
+    areSerialsEqual(log.droneSerial, aircraft.serial),
+  );
+  return (
+    findDroneBySerial(context.drones, aircraft.serial)?.id ??
+    findFlight(earlierLog?.flightId, context)?.droneId ??
+    findDroneByModel(context.drones, aircraft)?.id ??
+    (aircraft.serial === null ? context.defaultDroneId : undefined)
+  );
+}
+
+function placeCandidate(
+  candidate: LogCandidate,
+  choice: ImportChoice,
+  context: ImportContext,
+): Placement {
+  const { content, newFlightId } = candidate;
+  const startMs = choice.startMs ?? candidate.startMs;
+  const log = {
+    ...content,
+    flightId: newFlightId,
+    startAt: toIsoInstant(startMs ?? context.defaultStartMs),
+  };
+
+  if (!choice.isDistinct) {
+    const identicalLog =
+      candidate.clockZone !== 'utc' && context.logs.find((other) => hasSameContent(other, log));
+    if (identicalLog) return placeRepeatedLog(identicalLog, log, context);
+    const placement = startMs === null ? undefined : placeByTime(log, context);
+    const isOverridden = placement?.action === 'link_flight' && choice.flightId !== undefined;
+    if (placement && !isOverridden) return placement;
+  }
+  const flight = findFlight(
+    choice.flightId ?? context.defaultFlightId ?? suggestFlight(log, context)?.id,
+    context,
+  );
+  return flight
+    ? { action: 'link_flight', log: { ...log, flightId: flight.id } }
+    : { action: 'create_flight', log };
+}
+
+function planCandidate(
+  candidate: LogCandidate,
+  choice: ImportChoice,
+  context: ImportContext,
+): PlannedImport {
+  const { action, log } = placeCandidate(candidate, choice, context);
+  const flight =
+    findFlight(log.flightId, context) ??
+    createFlightFromLog(log, choice.droneId ?? suggestDroneId(candidate, context) ?? '', candidate);
+
+  let pendingInput: PlannedImport['pendingInput'] = null;
+  if (action !== 'duplicate') {
+    if (flight.droneId === '') pendingInput = 'drone';
+    if (candidate.clockZone !== 'utc' && !choice.isStartConfirmed) pendingInput = 'start';
+  }
+  return {
+    candidate,
+    action,
+    log,
+    pendingInput,
+    linkableFlights: context.flights,
+    startMs: choice.startMs ?? candidate.startMs,
+    flight: linkLogToFlight(flight, context.logs, log),
+  };
+}
+
+function replaceById<T extends { id: string }>(records: readonly T[], record: T): T[] {
+  return [...records.filter(({ id }) => id !== record.id), record];
+}
+
+/**
+ * Decides what saving does with each file, and returns the files in the order of saving. Each one
+ * is planned against the logbook as the previous ones leave it, so a batch has no duplicates either.
+ */
+export function planImports(
+  candidates: readonly LogCandidate[],
+  choiceByLogId: Readonly<Record<string, ImportChoice>>,
+  savedContext: ImportContext,
+): PlannedImport[] {
+  const pendingPaths = new Set(candidates.map(({ content }) => content.samplesPath));
+  const flightIds = new Set(savedContext.flights.map(({ id }) => id));
+  const context: ImportContext = {
+    ...savedContext,
+    // A log can outlive its flight after an interrupted deletion, and must not block an import.
+    logs: savedContext.logs.filter(({ flightId }) => flightIds.has(flightId)),
+    hasSamplesFile: (path) => pendingPaths.has(path) || savedContext.hasSamplesFile(path),
+  };
+  return [...candidates].sort(compareCandidates).map((candidate) => {
+    const plan = planCandidate(candidate, choiceByLogId[candidate.content.id] ?? {}, context);
+    // An unconfirmed start can still change, so no other file may depend on it.
+    if (plan.action !== 'duplicate' && plan.pendingInput !== 'start') {
+      context.logs = replaceById(context.logs, plan.log);
+      context.flights = replaceById(context.flights, plan.flight);
+    }
+    return plan;
+  });
+}
+
+export function isReadyToSave(plan: PlannedImport): boolean {
+  return plan.action !== 'duplicate' && plan.pendingInput === null;
+}

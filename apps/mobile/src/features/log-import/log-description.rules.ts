@@ -1,0 +1,34 @@
+import type { Instant } from '@hoverbook/core/time';
+import type { Formatter } from '../../i18n/formatter';
+import { createTranslator } from '../../i18n/strings';
+import type { LogContent } from './log-candidate.rules';
+import { logStrings } from './log-import.strings';
+
+export function joinDetails(details: readonly (string | false)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** Rounds up like the logbook, but shows a recording of under a minute in seconds. */
+export function formatLogDuration(durationS: number, formatter: Formatter): string {
+  return durationS < 60
+    ? `${Math.ceil(durationS)} s`
+    : formatter.formatDuration(Math.ceil(durationS / 60));
+}
+
+/** "15 Feb 2027, 16:21 (UTC+01:00)" */
+export function formatLogStart(start: Instant, timeZone: string, formatter: Formatter): string {
+  return `${formatter.formatDateTime(start, timeZone)} (${formatter.formatUtcOffset(start, timeZone)})`;
+}
+
+/** "27 min · 6.4 km flown · highest 82 m", without the figures that are unknown. */
+export function describeLogFigures(
+  { durationS, distanceM, maxHeightM }: LogContent,
+  formatter: Formatter,
+): string {
+  const t = createTranslator(logStrings, formatter.language);
+  return joinDetails([
+    formatLogDuration(durationS, formatter),
+    distanceM !== null && t('distanceFlown', { distance: formatter.formatDistance(distanceM) }),
+    maxHeightM !== null && t('highest', { height: formatter.height.format(maxHeightM) }),
+  ]);
+}

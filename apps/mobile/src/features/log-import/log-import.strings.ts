@@ -1,0 +1,53 @@
+import { defineStrings } from '../../i18n/strings';
+
+/** Text about saved logs, shared by the flight detail, the import and the replay. */
+export const logStrings = defineStrings('logs', {
+  en: {
+    sectionTitle: 'Flight records',
+    addRecord: 'Add a flight record',
+    addRecordHint: 'See the track, altitude, speed and battery',
+    'format.binary': 'DJI record',
+    'format.encrypted': 'Summary only',
+    'format.csv': 'CSV export',
+    'format.srt': 'Video subtitles',
+    replay: 'Replay',
+    noReplay: 'No replay',
+    incomplete: 'Incomplete',
+    notOnPhone: 'Track not on this phone',
+    distance: 'Distance',
+    maxHeight: 'Highest',
+    maxSpeed: 'Top speed',
+    batteryLeft: 'Battery left',
+    distanceFlown: '{{distance}} flown',
+    highest: 'highest {{height}}',
+    encryptedTitle: 'DJI encrypts this track',
+    encryptedMessage:
+      'Only the summary can be read, so there is no replay. To see the track, add a CSV export of this flight or the .SRT file of its video.',
+    addTrack: 'Add the track',
+    truncatedMessage: 'This file ends early. Everything up to that point is kept.',
+  },
+  es: {
+    sectionTitle: 'Registros de vuelo',
+    addRecord: 'Añadir un registro de vuelo',
+    addRecordHint: 'Mira la ruta, la altura, la velocidad y la batería',
+    'format.binary': 'Registro DJI',
+    'format.encrypted': 'Solo resumen',
+    'format.csv': 'Exportación CSV',
+    'format.srt': 'Subtítulos de vídeo',
+    replay: 'Reproducción',
+    noReplay: 'Sin reproducción',
+    incomplete: 'Incompleto',
+    notOnPhone: 'La ruta no está en este teléfono',
+    distance: 'Distancia',
+    maxHeight: 'Altura máx.',
+    maxSpeed: 'Vel. máx.',
+    batteryLeft: 'Batería final',
+    distanceFlown: '{{distance}} recorridos',
+    highest: 'altura máx. {{height}}',
+    encryptedTitle: 'DJI cifra esta ruta',
+    encryptedMessage:
+      'Solo se puede leer el resumen, así que no hay reproducción. Para ver la ruta, añade una exportación CSV de este vuelo o el archivo .SRT de su vídeo.',
+    addTrack: 'Añadir la ruta',
+    truncatedMessage: 'Este archivo termina antes de tiempo. Se conserva todo hasta ese punto.',
+  },
+});
