@@ -4,12 +4,10 @@ import { z } from 'zod';
 import type { Database } from '../../storage/database';
 import { defineStoredValue, type StoredValue } from '../../storage/stored-value';
 import { useStoredValue } from '../../storage/useDatabase';
-import { createLocationKey, roundCoordinates } from './forecast.rules';
+import { createLocationKey, FORECAST_RADIUS_M, roundCoordinates } from './forecast.rules';
 import { type Forecast, forecastSchema } from './forecast.schema';
 
 const MAX_CACHED_SITE_COUNT = 12;
-/** Lets a forecast fetched for a pin serve the GPS position on arrival, across a key boundary. */
-const SITE_RADIUS_M = 1500;
 
 const indexEntrySchema = z.object({
   lat: z.number(),
@@ -56,7 +54,7 @@ function findSiteEntry(
   entries: readonly IndexEntry[],
   coordinates: Coordinates,
 ): IndexEntry | undefined {
-  return entries.find((entry) => calculateDistanceM(entry, coordinates) <= SITE_RADIUS_M);
+  return entries.find((entry) => calculateDistanceM(entry, coordinates) <= FORECAST_RADIUS_M);
 }
 
 /** Returns the newest cached forecast for the site at `coordinates`, whatever its age. */

@@ -3,6 +3,9 @@ import type { Coordinates } from '@hoverbook/core/geodesy';
 import { HOUR_MS, MINUTE_MS } from '@hoverbook/core/time';
 import type { Forecast, ForecastHour } from './forecast.schema';
 
+/** Lets a forecast fetched for a pin serve the GPS position on arrival, across a key boundary. */
+export const FORECAST_RADIUS_M = 1500;
+
 const FORECAST_VALIDITY_MS = HOUR_MS;
 const KP_RETRY_DELAY_MS = 5 * MINUTE_MS;
 /** A screen samples the clock once a minute, so a new forecast can appear to be in the future. */
@@ -32,7 +35,7 @@ export function findHourAt(forecast: Forecast, instantMs: number): ForecastHour 
 }
 
 /** A forecast from the future is stale too: the clock was changed, so its age is unknown. */
-export function isForecastStale(forecast: Forecast, nowMs: number): boolean {
+export function isForecastStale(forecast: Pick<Forecast, 'fetchedAt'>, nowMs: number): boolean {
   const ageMs = nowMs - Date.parse(forecast.fetchedAt);
   return ageMs >= FORECAST_VALIDITY_MS || ageMs < -CLOCK_TOLERANCE_MS;
 }

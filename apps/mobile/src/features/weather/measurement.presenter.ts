@@ -10,6 +10,17 @@ export interface Measurement {
   unit: string;
 }
 
+/** The factors that are reported for every hour. The others appear only if they raise a verdict. */
+export const STANDARD_FACTORS = [
+  'wind',
+  'gust',
+  'rain',
+  'visibility',
+  'cloud',
+  'temperature',
+  'kp',
+] as const;
+
 const MAX_EXTRA_DIGIT_COUNT = 2;
 /** From this visibility on, tenths do not matter to the pilot. */
 const COARSE_VISIBILITY_KM = 10;

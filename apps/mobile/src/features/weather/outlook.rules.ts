@@ -7,10 +7,13 @@ import { assessHour, type FlightConditions, type HourAssessment } from './verdic
 const OUTLOOK_DAY_COUNT = 7;
 const UPCOMING_HOUR_COUNT = 12;
 
-export interface FlightWindow {
-  verdict: Verdict;
+export interface Period {
   startMs: number;
   endMs: number;
+}
+
+export interface FlightWindow extends Period {
+  verdict: Verdict;
 }
 
 export interface OutlookDay extends SunTimes {
@@ -30,29 +33,23 @@ export interface Outlook extends FlightConditions {
   days: OutlookDay[];
 }
 
-function clipToDaylight(window: FlightWindow, { sunriseAt, sunsetAt }: SunTimes): FlightWindow {
+function clipToDaylight({ startMs, endMs }: Period, { sunriseAt, sunsetAt }: SunTimes): Period {
   const parseIfInside = (instant: string | null): number | null => {
     if (instant === null) return null;
     const instantMs = Date.parse(instant);
-    return instantMs > window.startMs && instantMs < window.endMs ? instantMs : null;
+    return instantMs > startMs && instantMs < endMs ? instantMs : null;
   };
-  return {
-    verdict: window.verdict,
-    startMs: parseIfInside(sunriseAt) ?? window.startMs,
-    endMs: parseIfInside(sunsetAt) ?? window.endMs,
-  };
+  return { startMs: parseIfInside(sunriseAt) ?? startMs, endMs: parseIfInside(sunsetAt) ?? endMs };
 }
 
-/** Returns each run of consecutive hours that have `verdict` and are not wholly at night. */
-function listWindows(hours: readonly HourAssessment[], verdict: Verdict): FlightWindow[] {
-  const windows: FlightWindow[] = [];
-  for (const { hour, startMs, verdict: hourVerdict } of hours) {
-    if (hour.isNight || hourVerdict !== verdict) continue;
-    const lastWindow = windows.at(-1);
-    if (lastWindow?.endMs === startMs) lastWindow.endMs += HOUR_MS;
-    else windows.push({ verdict, startMs, endMs: startMs + HOUR_MS });
+export function mergeConsecutiveHours(hours: readonly HourAssessment[]): Period[] {
+  const periods: Period[] = [];
+  for (const { startMs } of hours) {
+    const lastPeriod = periods.at(-1);
+    if (lastPeriod?.endMs === startMs) lastPeriod.endMs += HOUR_MS;
+    else periods.push({ startMs, endMs: startMs + HOUR_MS });
   }
-  return windows;
+  return periods;
 }
 
 /** Returns the longest Go window in daylight or, on a day without one, the longest Caution one. */
@@ -61,11 +58,11 @@ function findBestWindow(
   sunTimes: SunTimes,
   nowMs: number,
 ): FlightWindow | null {
-  const getRemainingMs = ({ startMs, endMs }: FlightWindow): number =>
-    endMs - Math.max(startMs, nowMs);
+  const daylightHours = hours.filter(({ hour }) => !hour.isNight);
+  const getRemainingMs = ({ startMs, endMs }: Period): number => endMs - Math.max(startMs, nowMs);
   const findLongestWindow = (verdict: Verdict): FlightWindow | undefined =>
-    listWindows(hours, verdict)
-      .map((window) => clipToDaylight(window, sunTimes))
+    mergeConsecutiveHours(daylightHours.filter((assessment) => assessment.verdict === verdict))
+      .map((period) => ({ verdict, ...clipToDaylight(period, sunTimes) }))
       .filter((window) => getRemainingMs(window) > 0)
       .sort((first, second) => getRemainingMs(second) - getRemainingMs(first))[0];
   return findLongestWindow('go') ?? findLongestWindow('caution') ?? null;

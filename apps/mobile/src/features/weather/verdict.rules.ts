@@ -13,7 +13,7 @@ const THUNDERSTORM_CODES = [95, 96, 97, 98, 99];
 const FREEZING_PRECIPITATION_CODES = [56, 57, 66, 67];
 
 /** The first verdict that any check gives is the verdict of the hour. */
-export const VERDICT_PRECEDENCE = ['no_go', 'unknown', 'caution'] as const;
+const VERDICT_PRECEDENCE = ['no_go', 'unknown', 'caution'] as const;
 
 export type DroneLimits = Pick<
   Drone,
@@ -69,9 +69,12 @@ function checkWind(factor: Factor, value: number | null, limit: number | null): 
   return { factor, verdict: judgeWind(value, limit), value, limit };
 }
 
-function checkModelWind(value: number | null, limit: number | null): Check {
+/** Applies only if the power-law `wind` is not already over the same limit. */
+function checkModelWind(value: number | null, wind: Check): Check {
+  const { limit } = wind;
   const isOverLimit = value !== null && limit !== null && value > limit;
-  return { factor: 'modelWind', verdict: isOverLimit ? 'caution' : null, value, limit };
+  const verdict = isOverLimit && wind.verdict !== 'no_go' ? 'caution' : null;
+  return { factor: 'modelWind', verdict, value, limit };
 }
 
 function checkRain(value: number | null, limits: DroneLimits | null): Check {
@@ -119,6 +122,7 @@ export function assessHour(hour: ForecastHour, conditions: FlightConditions): Ho
   const { limits, heightM, nowMs } = conditions;
   const startMs = Date.parse(hour.time);
   const maxWindKmh = limits?.maxWindKmh ?? null;
+  const wind = checkWind('wind', scaleWindToHeight(hour.windKmh, heightM), maxWindKmh);
   const checks: Record<Factor, Check> = {
     thunderstorm: checkWeatherCode('thunderstorm', hour.weatherCode, THUNDERSTORM_CODES),
     freezingPrecipitation: checkWeatherCode(
@@ -126,9 +130,9 @@ export function assessHour(hour: ForecastHour, conditions: FlightConditions): Ho
       hour.weatherCode,
       FREEZING_PRECIPITATION_CODES,
     ),
-    wind: checkWind('wind', scaleWindToHeight(hour.windKmh, heightM), maxWindKmh),
+    wind,
     gust: checkWind('gust', scaleWindToHeight(hour.gustKmh, heightM), limits?.maxGustKmh ?? null),
-    modelWind: checkModelWind(interpolateModelWind(hour, heightM), maxWindKmh),
+    modelWind: checkModelWind(interpolateModelWind(hour, heightM), wind),
     rain: checkRain(hour.precipMm, limits),
     visibility: checkVisibility(hour.visKm),
     cloud: checkCloud(hour.cloudPct),

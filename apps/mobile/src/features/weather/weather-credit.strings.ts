@@ -8,7 +8,6 @@ export const weatherCreditStrings = defineStrings('weatherCredit', {
     modification: 'Wind scaled to flight height. Kp from NOAA SWPC.',
     printedCredit:
       'Weather data by Open-Meteo.com (https://open-meteo.com/), licensed under CC BY 4.0 (https://creativecommons.org/licenses/by/4.0/).',
-    linkFailed: 'Couldn’t open the link.',
   },
   es: {
     provider: 'Datos meteorológicos de Open-Meteo.com',
@@ -16,6 +15,5 @@ export const weatherCreditStrings = defineStrings('weatherCredit', {
     modification: 'Viento ajustado a la altura de vuelo. Kp de NOAA SWPC.',
     printedCredit:
       'Datos meteorológicos de Open-Meteo.com (https://open-meteo.com/), con licencia CC BY 4.0 (https://creativecommons.org/licenses/by/4.0/).',
-    linkFailed: 'No se ha podido abrir el enlace.',
   },
 });

@@ -1,0 +1,45 @@
+import { HOUR_MS } from '@hoverbook/core/time';
+import type { Page } from 'playwright-core';
+import type { Scenario } from './scenario';
+
+const route = { name: 'Weather' } as const;
+const withSampleData = { route, sampleData: true };
+
+function selectDay(page: Page, weekday: string): Promise<void> {
+  return page.getByRole('radio', { name: weekday }).click();
+}
+
+function createHourScenario(name: string, weekday: string, time: string): Scenario {
+  return {
+    ...withSampleData,
+    name,
+    async steps(page) {
+      await selectDay(page, weekday);
+      await page.getByRole('button', { name: `${time},` }).click();
+    },
+  };
+}
+
+export const scenarios: Scenario[] = [
+  { ...withSampleData, name: 'today' },
+  { ...withSampleData, name: 'later-day', steps: (page) => selectDay(page, 'Saturday') },
+  { ...withSampleData, name: 'night-and-credit', steps: (_, preview) => preview.scrollTo(5000) },
+  createHourScenario('hour-no-go', 'Tuesday', '15:00'),
+  createHourScenario('hour-go', 'Tuesday', '10:00'),
+  createHourScenario('hour-thunderstorm', 'Friday', '14:00'),
+  createHourScenario('hour-fog-at-night', 'Saturday', '06:00'),
+  createHourScenario('hour-unknown', 'Sunday', '16:00'),
+  { name: 'no-drone', route },
+  { ...withSampleData, name: 'loading', modes: { weather: 'slow' } },
+  { ...withSampleData, name: 'offline', modes: { network: 'offline' } },
+  { ...withSampleData, name: 'failing', modes: { weather: 'failing' } },
+  { ...withSampleData, name: 'kp-failing-and-gps-denied', modes: { kp: 'failing', gps: 'denied' } },
+  {
+    ...withSampleData,
+    name: 'stale',
+    async steps(_, preview) {
+      await preview.setMode('network', 'offline');
+      await preview.advanceClock(3 * HOUR_MS);
+    },
+  },
+];
