@@ -1,0 +1,54 @@
+import { Icon, Pressable, Row, spacing, Stack, Text } from '@hoverbook/ui';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStrings } from '../../../../i18n/useLocale';
+import type { Hazard } from '../hazard.schema';
+import { describeHazard } from '../matrix.presenter';
+import { getRating, isSameRating } from '../matrix.rules';
+import { matrixStrings } from '../matrix.strings';
+import { RatingBadge } from './RatingBadge';
+
+interface HazardRowProps {
+  hazard: Hazard;
+  onPress?: () => void;
+}
+
+export function HazardRow({ hazard, onPress }: HazardRowProps): ReactNode {
+  const t = useStrings(matrixStrings);
+  const residualRating = getRating(hazard, 'residual');
+  const label = describeHazard(hazard, t);
+  const content = (
+    <Row style={styles.row}>
+      <Stack gap="xxs" fill>
+        <Text variant="rowTitle">{hazard.text}</Text>
+        <Text variant="caption" color="tertiary">
+          {hazard.mitigation || t('noMitigation')}
+        </Text>
+        <Row gap="xs" wrap style={styles.ratings}>
+          <RatingBadge rating={hazard} />
+          {!isSameRating(hazard, residualRating) && (
+            <Row gap="xs">
+              <Icon name="arrow-right" size={16} color="tertiary" />
+              <RatingBadge rating={residualRating} />
+            </Row>
+          )}
+        </Row>
+      </Stack>
+      {onPress && <Icon name="chevron-right" color="tertiary" />}
+    </Row>
+  );
+  return onPress ? (
+    <Pressable aria-label={label} onPress={onPress}>
+      {content}
+    </Pressable>
+  ) : (
+    <View accessible aria-label={label}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+  ratings: { paddingTop: spacing.xs },
+});

@@ -1,0 +1,36 @@
+import { DetailRow, ListCard } from '@hoverbook/ui';
+import type { ReactNode } from 'react';
+import { useStrings } from '../../../../i18n/useLocale';
+import type { SoraEvaluation } from '../sora.rules';
+import { soraQuestionStrings } from '../sora-question.strings';
+import { soraResultStrings } from '../sora-result.strings';
+import { soraWizardStrings } from '../sora-wizard.strings';
+import { ResultCard } from './ResultCard';
+
+/** The final GRC, and the sum that leads to it from the intrinsic GRC. */
+export function FinalGrcCard({ evaluation }: { evaluation: SoraEvaluation }): ReactNode {
+  const t = useStrings(soraWizardStrings);
+  const tQuestion = useStrings(soraQuestionStrings);
+  const tResult = useStrings(soraResultStrings);
+  const { intrinsicGrc, finalGrc } = evaluation;
+  if (!intrinsicGrc || !finalGrc) return null;
+  return (
+    <ResultCard name="finalGrc" evaluation={evaluation}>
+      <ListCard>
+        <DetailRow label={tResult('intrinsicGrc')} value={String(intrinsicGrc.grc)} />
+        {finalGrc.credits.map(({ mitigation, points }) => (
+          <DetailRow
+            key={mitigation}
+            label={tQuestion(`${mitigation}.label`)}
+            value={`−${points}`}
+            color="success"
+          />
+        ))}
+        {finalGrc.unusedPoints > 0 && (
+          <DetailRow label={t('floor')} value={`+${finalGrc.unusedPoints}`} color="warning" />
+        )}
+        <DetailRow label={tResult('finalGrc')} value={String(finalGrc.grc)} />
+      </ListCard>
+    </ResultCard>
+  );
+}

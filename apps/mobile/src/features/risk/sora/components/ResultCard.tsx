@@ -1,0 +1,34 @@
+import { Card, Stack, Text } from '@hoverbook/ui';
+import type { ReactNode } from 'react';
+import { useFormatter } from '../../../../i18n/useLocale';
+import type { SoraEvaluation } from '../sora.rules';
+import { describeResult, type ResultName } from '../sora-results.presenter';
+
+interface ResultCardProps {
+  name: ResultName;
+  evaluation: SoraEvaluation;
+  /** Illustrates the derivation. */
+  children?: ReactNode;
+}
+
+/** One derived class and its reason. Renders nothing until the answers determine the class. */
+export function ResultCard({ name, evaluation, children }: ResultCardProps): ReactNode {
+  const result = describeResult(name, evaluation, useFormatter());
+  if (!result) return null;
+  return (
+    <Card>
+      <Stack accessible aria-live="polite" gap="none">
+        <Text variant="caption" color="tertiary">
+          {result.label}
+        </Text>
+        <Text variant="title" color={result.isOutOfScope ? 'danger' : 'brand'}>
+          {result.value}
+        </Text>
+        <Text variant="callout" color="secondary">
+          {result.reason}
+        </Text>
+      </Stack>
+      {children}
+    </Card>
+  );
+}
