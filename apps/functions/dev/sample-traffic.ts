@@ -5,7 +5,9 @@ import { METRES_PER_NAUTICAL_MILE } from '@hoverbook/core/units';
 
 const REPLAY_PERIOD_MS = 2 * MINUTE_MS;
 
-interface SampleTrack extends Partial<Aircraft>, Pick<Aircraft, 'id' | 'callsign'> {
+interface SampleTrack extends Partial<Aircraft> {
+  id: string;
+  callsign: string;
   /** The offset from the centre at the start of the replay. */
   eastM: number;
   northM: number;

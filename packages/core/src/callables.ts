@@ -5,6 +5,8 @@ import { lessonVideoSchema, videoResultSchema } from './lesson-video';
 
 export const FUNCTIONS_REGION = 'europe-west1';
 
+/** The callable protocol sends `null` for a function that returns nothing. */
+const emptyResponseSchema = z.null().transform((): void => undefined);
 const lessonRequestSchema = z.object({ lessonId: campusIdSchema });
 
 const schemas = {
@@ -12,12 +14,12 @@ const schemas = {
     request: credentialsSchema,
     response: z.object({ customToken: z.string(), student: studentSchema }),
   },
-  syncContent: { request: z.null(), response: z.null() },
-  completeLesson: { request: lessonRequestSchema, response: z.null() },
+  syncContent: { request: z.null(), response: emptyResponseSchema },
+  completeLesson: { request: lessonRequestSchema, response: emptyResponseSchema },
   fetchVideo: { request: lessonRequestSchema, response: lessonVideoSchema },
   submitVideoResult: {
     request: lessonRequestSchema.extend({ result: videoResultSchema }),
-    response: z.null(),
+    response: emptyResponseSchema,
   },
   fetchMediaUrl: {
     request: lessonRequestSchema.extend({ mediaId: campusIdSchema }),

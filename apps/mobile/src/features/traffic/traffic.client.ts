@@ -26,7 +26,7 @@ export function createTrafficClient(proxyUrl: string | null): TrafficSource {
         timeout: REQUEST_TIMEOUT_MS,
         signal,
       });
-      // The proxy returns the aircraft around a whole grid cell.
+      // The proxy adds a margin to the radius, because the position that it gets is rounded.
       return trafficResponseSchema
         .parse(data)
         .aircraft.filter((aircraft) => calculateDistanceM(center, aircraft) <= TRAFFIC_RADIUS_M);
