@@ -4,7 +4,7 @@ import { createTranslator } from '../i18n/strings';
 import type { Field } from './document';
 import { exportStrings } from './export.strings';
 
-interface PilotIdentity {
+export interface PilotIdentity {
   name: string;
   operatorNumber: string;
   certificateNumber: string;

@@ -1,0 +1,46 @@
+import { Card, DetailRow, Divider, Stack, Text } from '@hoverbook/ui';
+import type { ReactNode } from 'react';
+import { useFormatter, useStrings } from '../../../i18n/useLocale';
+import { describeDateRange } from '../../flights/date-range.rules';
+import { flightStrings } from '../../flights/flights.strings';
+import { logbookExportStrings } from '../logbook-export.strings';
+import type { LogbookExportInput } from '../logbook.document';
+
+export function PeriodSummaryCard({
+  period,
+  droneById,
+}: Pick<LogbookExportInput, 'period' | 'droneById'>): ReactNode {
+  const t = useStrings(logbookExportStrings);
+  const tFlight = useStrings(flightStrings);
+  const formatter = useFormatter();
+  const { formatDuration } = formatter;
+  const flownDroneTotals = period.droneTotals.filter((totals) => totals.flightCount > 0);
+
+  return (
+    <Card>
+      <Stack gap="xxs">
+        <Text variant="caption" color="tertiary">
+          {tFlight('flightCount', { count: period.flights.length })} ·{' '}
+          {describeDateRange(period.range, formatter)}
+        </Text>
+        <Text variant="title">{formatDuration(period.periodMin)}</Text>
+      </Stack>
+      <Stack gap="none">
+        {flownDroneTotals.map(({ droneId, periodMin }) => (
+          <DetailRow
+            key={droneId}
+            label={droneById.get(droneId)?.name ?? tFlight('unknownDrone')}
+            value={formatDuration(periodMin)}
+          />
+        ))}
+        <Divider />
+        <DetailRow label={t('broughtForward')} value={formatDuration(period.broughtForwardMin)} />
+        <DetailRow
+          label={t('totalTime')}
+          value={formatDuration(period.broughtForwardMin + period.periodMin)}
+          color="brand"
+        />
+      </Stack>
+    </Card>
+  );
+}
