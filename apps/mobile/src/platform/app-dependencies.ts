@@ -1,3 +1,9 @@
+import type { AuthService } from '@hoverbook/core/auth';
+import type { CampusService } from '@hoverbook/core/campus';
+import type { CloudBackupService } from '@hoverbook/core/cloud-backup';
+import type { ForecastSource } from '@hoverbook/core/forecast';
+import type { MediaStore } from '@hoverbook/core/media-store';
+import type { TrafficSource } from '@hoverbook/core/traffic';
 import type { ComponentType } from 'react';
 import type { DeviceStorage } from '../storage/key-value-store';
 import type { AssetLoader } from './asset-loader';
@@ -39,4 +45,14 @@ export interface DeviceDependencies {
   MapView: ComponentType<MapViewProps>;
 }
 
-export type AppDependencies = DeviceDependencies;
+export interface ServiceDependencies {
+  forecastSource: ForecastSource;
+  trafficSource: TrafficSource;
+  auth: AuthService;
+  campus: CampusService;
+  cloudBackup: CloudBackupService;
+  /** Unbound in production, where photos stay on the device. */
+  mediaStore?: MediaStore;
+}
+
+export type AppDependencies = DeviceDependencies & ServiceDependencies;

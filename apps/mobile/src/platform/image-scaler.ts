@@ -10,8 +10,6 @@ export interface ImageScaler {
   downscaleToDataUri: (uri: string, maxEdgePx: number) => Promise<string>;
 }
 
-export const JPEG_QUALITY = 0.8;
-
 export function calculateScaledSize({ width, height }: ImageSize, maxEdgePx: number): ImageSize {
   const scale = Math.min(1, maxEdgePx / Math.max(width, height));
   return {

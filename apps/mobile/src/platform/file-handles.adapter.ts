@@ -1,0 +1,49 @@
+import { type File, FileMode } from 'expo-file-system';
+import type { FileReadHandle, FileWriteHandle } from './file-store';
+import { deleteIfPresent } from './temporary-files.adapter';
+
+export function openReadHandle(file: File): FileReadHandle {
+  const handle = file.open(FileMode.ReadOnly);
+  return {
+    sizeBytes: file.size,
+    async read(offset, length) {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    },
+    close: () => handle.close(),
+  };
+}
+
+/** Streams to `stagingFile`. `close` calls `commitFile`, which moves it to its destination. */
+export function openWriteHandle(
+  stagingFile: File,
+  commitFile: () => Promise<void>,
+): FileWriteHandle {
+  // A move changes `stagingFile.uri`, so `abort` deletes the original directory instead.
+  const stagingDirectory = stagingFile.parentDirectory;
+  stagingFile.create();
+  const handle = stagingFile.open(FileMode.WriteOnly);
+  let isOpen = true;
+
+  function closeHandle(): void {
+    if (!isOpen) return;
+    isOpen = false;
+    handle.close();
+  }
+
+  return {
+    write: (chunk) => handle.writeBytes(chunk),
+    async close() {
+      closeHandle();
+      await commitFile();
+    },
+    abort() {
+      try {
+        closeHandle();
+        deleteIfPresent(stagingDirectory);
+      } catch {
+        // The staging file is in the cache directory, which the system purges.
+      }
+    },
+  };
+}
