@@ -10,6 +10,7 @@ export const MODES_BY_FAKE = {
   camera: ['normal', 'failing', 'denied'],
   storage: ['normal', 'failing'],
   files: ['normal', 'slow', 'failing'],
+  pickedFiles: ['normal', 'slow', 'failing'],
   sharing: ['normal', 'slow', 'failing'],
   assets: ['normal', 'slow', 'failing'],
   weather: ['normal', 'offline', 'slow', 'failing'],
