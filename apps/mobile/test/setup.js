@@ -30,3 +30,12 @@ for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialT
     dismiss: jest.fn(),
   }));
 }
+
+// Testing Library's own cleanup would unmount the app before renderApp's accessibility check.
+require('@testing-library/react-native/dont-cleanup-after-each');
+const { cleanupAsync, configure } = require('@testing-library/react-native');
+
+configure({ asyncUtilTimeout: 10_000 });
+global.IS_REACT_ACT_ENVIRONMENT = true;
+beforeEach(() => cleanupAsync());
+afterAll(() => cleanupAsync());

@@ -1,0 +1,112 @@
+import path from 'node:path';
+import type { Browser, Page, ViewportSize } from 'playwright-core';
+import { TEST_NOW } from '../../apps/mobile/test/builders';
+import {
+  callAutomation,
+  createPreviewDriver,
+  createPreviewPage,
+  loadPreview,
+  waitForPageFailure,
+} from './preview-page';
+import type { Scenario } from './scenario';
+import { PHONE_SIZE, type Variant } from './variants';
+
+export interface CaptureOptions {
+  browser: Browser;
+  previewUrl: string;
+  variants: readonly Variant[];
+  deviceScaleFactor: number;
+}
+
+export interface Capture {
+  caption: string;
+  filePath: string;
+  width: number;
+}
+
+/** A development bundle draws console errors over the app. They are printed instead. */
+const HIDE_ERROR_OVERLAY_STYLE = '#error-toast, #error-overlay { display: none !important }';
+
+function getViewport({ isLandscape }: Scenario, { width, height }: ViewportSize): ViewportSize {
+  return isLandscape ? { width: height, height: width } : { width, height };
+}
+
+function listSampleNames({ sampleData }: Scenario): string[] {
+  if (Array.isArray(sampleData)) return sampleData;
+  return sampleData ? ['default'] : [];
+}
+
+function printConsoleErrors(page: Page): void {
+  const printedMessages = new Set<string>();
+  page.on('console', (message) => {
+    const text = message.text().slice(0, 400);
+    if (message.type() !== 'error' || printedMessages.has(text)) return;
+    printedMessages.add(text);
+    console.log(`  console.error: ${text}`);
+  });
+}
+
+async function runScenario(
+  page: Page,
+  scenario: Scenario,
+  outputDirectory: string,
+  { previewUrl, variants }: CaptureOptions,
+): Promise<Capture[]> {
+  const driver = createPreviewDriver(page);
+  await loadPreview(page, previewUrl);
+  await page.addStyleTag({ content: HIDE_ERROR_OVERLAY_STYLE });
+  if (scenario.route) await driver.navigate(scenario.route);
+  await scenario.steps?.(page, driver);
+  await page.mouse.move(0, 0);
+
+  const captures: Capture[] = [];
+  for (const variant of variants) {
+    const viewport = getViewport(scenario, variant);
+    const filePath = path.join(outputDirectory, `${variant.name}.png`);
+    await page.setViewportSize(viewport);
+    await page.emulateMedia({ colorScheme: variant.colorScheme });
+    await callAutomation(page, 'setDeviceLanguage', variant.language);
+    await page.screenshot({ path: filePath });
+    captures.push({
+      caption: `${scenario.name} · ${variant.name}`,
+      filePath,
+      width: viewport.width,
+    });
+  }
+  return captures;
+}
+
+/** Loads the preview once and switches between variants in place. A failure leaves failure.png. */
+export async function captureScenario(
+  scenario: Scenario,
+  outputDirectory: string,
+  options: CaptureOptions,
+): Promise<Capture[]> {
+  const context = await options.browser.newContext({
+    viewport: getViewport(scenario, PHONE_SIZE),
+    deviceScaleFactor: options.deviceScaleFactor,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Madrid',
+    reducedMotion: 'reduce',
+  });
+  const page = await createPreviewPage(context, {
+    nowMs: Date.parse(TEST_NOW),
+    modes: scenario.modes ?? {},
+    sampleNames: listSampleNames(scenario),
+  });
+  printConsoleErrors(page);
+
+  try {
+    return await Promise.race([
+      waitForPageFailure(page, options.previewUrl),
+      runScenario(page, scenario, outputDirectory, options),
+    ]);
+  } catch (error) {
+    await page
+      .screenshot({ path: path.join(outputDirectory, 'failure.png') })
+      .catch(() => undefined);
+    throw error;
+  } finally {
+    await context.close();
+  }
+}
