@@ -1,3 +1,7 @@
 export type MoreRoutes = {
   PilotProfile: undefined;
+  Units: undefined;
+  DataSources: undefined;
+  Privacy: undefined;
+  DeleteLocalData: undefined;
 };

@@ -80,6 +80,11 @@ export class Collection<T extends StoredRecord = StoredRecord> {
     return [...this.recordById.values(), ...this.tombstoneById.values()];
   }
 
+  /** Returns whether a later release wrote the record, in which case it cannot be replaced. */
+  hasNewerSchema(id: string): boolean {
+    return this.unreadableById.get(id)?.reason === 'newer';
+  }
+
   listUnreadable(): UnreadableRecord[] {
     return [...this.unreadableById.values()];
   }
@@ -89,6 +94,7 @@ export class Collection<T extends StoredRecord = StoredRecord> {
    * can repair an invalid record, whose stored text is kept under a `quarantine/` key.
    */
   putEntries(entries: readonly Entry<T>[]): void {
+    if (entries.length === 0) return;
     try {
       for (const entry of entries) this.writeEntry(entry);
     } finally {
@@ -132,7 +138,8 @@ export class Collection<T extends StoredRecord = StoredRecord> {
     const previousEntry = this.getEntry(id);
     const minimumMs = previousEntry ? Date.parse(previousEntry.updatedAt) + 1 : 0;
     const updatedAt = toIsoInstant(Math.max(this.environment.getNowMs(), minimumMs));
-    return { id, schemaVersion: this.definition.schemaVersion, updatedAt };
+    const { schemaVersion } = this.definition;
+    return { id, schemaVersion, updatedAt, editedAt: undefined, syncedAt: previousEntry?.syncedAt };
   }
 
   private writeRecord(id: string, content: object): T {
@@ -152,10 +159,10 @@ export class Collection<T extends StoredRecord = StoredRecord> {
       throw new TypeError(`Record ${key} fails validation with status "${result.status}"`);
     }
 
-    const unreadableRecord = this.unreadableById.get(value.id);
-    if (unreadableRecord?.reason === 'newer') {
+    if (this.hasNewerSchema(value.id)) {
       throw new Error(`Record ${key} has a newer schemaVersion and cannot be overwritten`);
     }
+    const unreadableRecord = this.unreadableById.get(value.id);
     if (unreadableRecord) keyValueStore.set(`quarantine/${key}`, unreadableRecord.storedText);
 
     keyValueStore.set(key, JSON.stringify(result.entry));

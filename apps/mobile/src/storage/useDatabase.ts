@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { Collection } from './collection';
 import type { CollectionDefinition } from './collection-definition';
@@ -40,4 +40,17 @@ export function useRecord<T extends StoredRecord>(
 export function useStoredValue<T>(definition: StoredValueDefinition<T>): [T, StoredValue<T>] {
   const storedValue = useDatabase().getValue(definition);
   return [useStore(storedValue.store, (state) => state.value), storedValue];
+}
+
+/** Returns a number that changes with every write to one of the collections. */
+export function useCollectionsRevision(definitions: readonly CollectionDefinition[]): number {
+  const database = useDatabase();
+  const stores = definitions.map((definition) => database.getCollection(definition).store);
+  return useSyncExternalStore(
+    (listener) => {
+      const unsubscribers = stores.map((store) => store.subscribe(listener));
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+    },
+    () => stores.reduce((sum, store) => sum + store.getState().revision, 0),
+  );
 }

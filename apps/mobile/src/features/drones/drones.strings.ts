@@ -18,9 +18,9 @@ export const droneStrings = defineStrings('drones', {
     restored: 'Drone restored',
     archive: 'Archive',
     archiveTitle: 'Archive {{name}}?',
-    archiveWithFlights:
+    'archiveReason.flights':
       'It has flights, so it’s archived instead of deleted. Its hours stay in your logbook and you can restore it.',
-    archiveWithBackup:
+    'archiveReason.backup':
       'It’s in your cloud backup and another phone may have flights with it, so it’s archived instead of deleted.',
     archivedToast: 'Drone archived',
     deleteTitle: 'Delete {{name}}?',
@@ -34,6 +34,7 @@ export const droneStrings = defineStrings('drones', {
       'These limits are suggestions from published figures. Check them against your drone’s manual.',
     name: 'Name',
     model: 'Model',
+    identification: 'Identification',
     serialNumber: 'Serial number',
     serialNumberHint: 'Optional. Printed in your logbook and used to match flight logs.',
     weight: 'Take-off weight',
@@ -42,6 +43,8 @@ export const droneStrings = defineStrings('drones', {
     limits: 'Weather limits',
     maxWind: 'Max wind',
     maxGust: 'Max gust',
+    temperature: 'Temperature',
+    temperatureRange: '{{min}} to {{max}}',
     minTemp: 'Min temperature',
     maxTemp: 'Max temperature',
     rainOk: 'Can fly in rain',
@@ -68,9 +71,9 @@ export const droneStrings = defineStrings('drones', {
     restored: 'Dron restaurado',
     archive: 'Archivar',
     archiveTitle: '¿Archivar {{name}}?',
-    archiveWithFlights:
+    'archiveReason.flights':
       'Tiene vuelos, así que se archiva en lugar de eliminarse. Sus horas siguen en tu diario y puedes restaurarlo.',
-    archiveWithBackup:
+    'archiveReason.backup':
       'Está en tu copia en la nube y otro teléfono podría tener vuelos suyos, así que se archiva en lugar de eliminarse.',
     archivedToast: 'Dron archivado',
     deleteTitle: '¿Eliminar {{name}}?',
@@ -84,6 +87,7 @@ export const droneStrings = defineStrings('drones', {
       'Estos límites son sugerencias basadas en datos publicados. Compruébalos en el manual de tu dron.',
     name: 'Nombre',
     model: 'Modelo',
+    identification: 'Identificación',
     serialNumber: 'Número de serie',
     serialNumberHint: 'Opcional. Aparece en tu diario y sirve para asociar registros de vuelo.',
     weight: 'Peso al despegue',
@@ -92,6 +96,8 @@ export const droneStrings = defineStrings('drones', {
     limits: 'Límites meteorológicos',
     maxWind: 'Viento máx.',
     maxGust: 'Racha máx.',
+    temperature: 'Temperatura',
+    temperatureRange: '{{min}} a {{max}}',
     minTemp: 'Temperatura mín.',
     maxTemp: 'Temperatura máx.',
     rainOk: 'Puede volar con lluvia',

@@ -1,6 +1,6 @@
 import { createFormatter } from '../../i18n/formatter';
 import { DEFAULT_SETTINGS } from '../settings/settings.schema';
-import { createPresetRange, describeDateRange } from './date-range.rules';
+import { createPresetRange, describeDateRange, setRangeBound } from './date-range.rules';
 
 it.each([
   ['last30Days', '2027-01-18', '2027-02-16'],
@@ -20,4 +20,10 @@ it.each([
   const formatter = createFormatter('en', DEFAULT_SETTINGS);
 
   expect(describeDateRange({ fromDate, toDate }, formatter)).toBe(expected);
+});
+
+it('moves the end of a range when its start is set past it', () => {
+  const range = { fromDate: '2027-02-01', toDate: '2027-02-10' };
+
+  expect(setRangeBound(range, 'fromDate', '2027-02-12').toDate).toBe('2027-02-12');
 });

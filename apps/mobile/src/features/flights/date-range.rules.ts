@@ -50,3 +50,10 @@ export function describeDateRange({ fromDate, toDate }: DateRange, formatter: Fo
   const isSameYear = fromDate.slice(0, 4) === toDate.slice(0, 4);
   return `${formatLocalDate(fromDate, isSameYear ? 'dayMonth' : 'date')} – ${formatLocalDate(toDate)}`;
 }
+
+/** Sets one bound. If that would invert the range, the other bound moves to the same date. */
+export function setRangeBound(range: DateRange, bound: keyof DateRange, date: string): DateRange {
+  const { fromDate, toDate }: DateRange = { ...range, [bound]: date };
+  const isInverted = fromDate !== null && toDate !== null && fromDate > toDate;
+  return isInverted ? { fromDate: date, toDate: date } : { fromDate, toDate };
+}

@@ -44,7 +44,6 @@ export function createFlightContent(
     checklistRunIds: [],
     riskAssessmentId: null,
     logImportId: null,
-    syncedAt: null,
     ...fields,
   };
 }

@@ -35,7 +35,6 @@ const flightSchema = z
     checklistRunIds: z.array(z.string()),
     riskAssessmentId: z.string().nullable(),
     logImportId: z.string().nullable(),
-    syncedAt: isoInstantSchema.nullable(),
   })
   .refine(
     ({ status, startAt, endAt }) => (endAt === null ? status === 'in_progress' : endAt >= startAt),
