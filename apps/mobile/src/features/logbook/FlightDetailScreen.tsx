@@ -1,0 +1,91 @@
+import { Button, Callout, Card, IconButton, Row, Stack, Text } from '@hoverbook/ui';
+import type { ReactNode } from 'react';
+import { MissingRecordScreen } from '../../components/MissingRecordScreen';
+import { Screen } from '../../components/Screen';
+import { useFormatter, useStrings } from '../../i18n/useLocale';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRecord } from '../../storage/useDatabase';
+import { FlightAgroSection } from '../agro/FlightAgroSection';
+import { FlightChecklistsSection } from '../checklists/FlightChecklistsSection';
+import { useFlightPdf } from '../flight-documents/useFlightPdf';
+import { flightCollection } from '../flights/flight.schema';
+import { FlightPhotosField } from '../flights/FlightPhotosField';
+import { flightStrings } from '../flights/flights.strings';
+import { FlightLogsSection } from '../log-import/FlightLogsSection';
+import { FlightAssessmentSection } from '../risk/FlightAssessmentSection';
+import { WeatherSnapshotCard } from '../weather/WeatherSnapshotCard';
+import { ZoneSnapshotCard } from '../zones/ZoneSnapshotCard';
+import { DeleteFlightButton } from './components/DeleteFlightButton';
+import { FlightFactsCard } from './components/FlightFactsCard';
+import { logbookStrings } from './logbook.strings';
+
+export function FlightDetailScreen({ navigation, route }: ScreenProps<'FlightDetail'>): ReactNode {
+  const { flightId } = route.params;
+  const t = useStrings(logbookStrings);
+  const tFlight = useStrings(flightStrings);
+  const formatter = useFormatter();
+  const flight = useRecord(flightCollection, flightId);
+  const flightPdf = useFlightPdf(flightId);
+  if (!flight) return <MissingRecordScreen title={t('flight')} />;
+
+  const date = formatter.formatDate(flight.startAt, flight.timeZone, 'fullDate');
+  return (
+    <Screen
+      title={t('flight')}
+      actions={
+        <IconButton
+          icon="pencil-outline"
+          label={t('editFlight')}
+          onPress={() => navigation.navigate('FlightForm', { flightId })}
+        />
+      }
+      footer={
+        <Row align="stretch">
+          <Button
+            fill
+            label={t('shareStory')}
+            variant="tint"
+            onPress={() => navigation.navigate('FlightStory', { flightId })}
+          />
+          <Button
+            fill
+            label={t('pdfReport')}
+            isLoading={flightPdf.isBusy}
+            onPress={flightPdf.sharePdf}
+          />
+        </Row>
+      }
+    >
+      <Stack gap="xxs">
+        <Text role="heading" variant="title">
+          {flight.placeName || tFlight('unknownLocation')}
+        </Text>
+        <Text color="secondary">
+          {date} · {formatter.formatUtcOffset(flight.startAt, flight.timeZone)}
+        </Text>
+      </Stack>
+      <FlightFactsCard flight={flight} />
+      {flight.acknowledgedWarnings.map((warning) => (
+        <Callout key={warning} message={tFlight(`warning.${warning}`)} />
+      ))}
+      {flight.remarks !== '' && (
+        <Card gap="xs">
+          <Text variant="caption" color="tertiary">
+            {tFlight('remarks')}
+          </Text>
+          <Text selectable>{flight.remarks}</Text>
+        </Card>
+      )}
+      <FlightAgroSection flightId={flightId} />
+      <WeatherSnapshotCard flight={flight} />
+      <ZoneSnapshotCard snapshot={flight.zoneSnapshot} />
+      <Card>
+        <FlightPhotosField flightId={flightId} />
+      </Card>
+      <FlightLogsSection flightId={flightId} />
+      <FlightChecklistsSection flightId={flightId} />
+      <FlightAssessmentSection flightId={flightId} />
+      <DeleteFlightButton flightId={flightId} />
+    </Screen>
+  );
+}
