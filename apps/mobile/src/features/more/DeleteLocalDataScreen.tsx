@@ -1,0 +1,74 @@
+import { Button, Callout, ListCard, ListRow, Stack, Text, useConfirm } from '@hoverbook/ui';
+import type { ReactNode } from 'react';
+import { Screen } from '../../components/Screen';
+import { useSaveAction } from '../../components/useSaveAction';
+import { commonStrings } from '../../i18n/common.strings';
+import { useFormatter, useStrings } from '../../i18n/useLocale';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRecords } from '../../storage/useDatabase';
+import { droneCollection } from '../drones/drone.schema';
+import { flightPhotoCollection } from '../flights/flight-photo.schema';
+import { flightCollection } from '../flights/flight.schema';
+import { moreStrings } from './more.strings';
+import { useDeleteLocalData } from './useDeleteLocalData';
+
+export function DeleteLocalDataScreen({ navigation }: ScreenProps<'DeleteLocalData'>): ReactNode {
+  const t = useStrings(moreStrings);
+  const tCommon = useStrings(commonStrings);
+  const { formatNumber } = useFormatter();
+  const flights = useRecords(flightCollection);
+  const drones = useRecords(droneCollection);
+  const photos = useRecords(flightPhotoCollection);
+  const confirm = useConfirm();
+  const save = useSaveAction();
+  const deleteLocalData = useDeleteLocalData();
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('deleteTitle'),
+      message: t('deleteMessage'),
+      confirmLabel: tCommon('delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    const isDeleted = await save(deleteLocalData, {
+      successMessage: t('deleted'),
+      failureMessage: t('deleteFailed'),
+    });
+    // A reset also discards the state of mounted tabs, such as a filter on a deleted drone.
+    if (isDeleted) navigation.reset({ routes: [{ name: 'Tabs' }] });
+  }
+
+  return (
+    <Screen
+      title={t('deleteLocalData')}
+      footer={
+        <>
+          <Button label={t('backUpFirst')} onPress={() => navigation.navigate('BackupFile')} />
+          <Button label={t('deleteEverything')} variant="dangerTint" onPress={confirmDeletion} />
+        </>
+      }
+    >
+      <Stack gap="xs">
+        <Text role="heading" variant="heading">
+          {t('deleteHeading')}
+        </Text>
+        <Text color="secondary">{t('deleteIntro')}</Text>
+      </Stack>
+      <ListCard>
+        <ListRow
+          icon="notebook-outline"
+          title={t('flights')}
+          value={formatNumber(flights.length)}
+        />
+        <ListRow icon="quadcopter" title={t('drones')} value={formatNumber(drones.length)} />
+        <ListRow
+          icon="image-multiple-outline"
+          title={t('photos')}
+          value={formatNumber(photos.length)}
+        />
+      </ListCard>
+      <Callout message={t('retentionNote')} />
+    </Screen>
+  );
+}
