@@ -56,6 +56,13 @@ function classifyZone({ name, category }: PublishedZone, mapping: CategoryMappin
   return kindByName ?? mapping.kindByCategory[category.trim()] ?? 'unclassified';
 }
 
+function removeMarkup(text: string): string {
+  return text
+    .replace(/<[^>]*>/g, ' ')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
 function convertZone(zone: PublishedZone, index: number, source: ZoneSource): AreaZone {
   assertWithinBounds(zone, source.bounds);
   const kind = classifyZone(zone, source.categories);
@@ -64,10 +71,7 @@ function convertZone(zone: PublishedZone, index: number, source: ZoneSource): Ar
     id: `${source.id}-${index}`,
     type: ZONE_TYPE_BY_KIND[kind],
     kind,
-    name: zone.name
-      .replace(/<[^>]*>/g, ' ')
-      .replace(/\s+/g, ' ')
-      .trim(),
+    name: removeMarkup(zone.name) || (zone.code ?? ''),
     code: zone.code,
     ...selectZoneRule(kind, source.countryCode, zone),
     sourceId: source.id,

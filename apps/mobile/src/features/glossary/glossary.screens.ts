@@ -1,4 +1,9 @@
 import type { GlossaryRoutes } from '../../navigation/glossary.routes';
 import type { ScreenTable } from '../../navigation/screen-table';
+import { GlossaryScreen } from './GlossaryScreen';
+import { GlossaryTermScreen } from './GlossaryTermScreen';
 
-export const glossaryScreens: ScreenTable<GlossaryRoutes> = {};
+export const glossaryScreens: ScreenTable<GlossaryRoutes> = {
+  Glossary: { component: GlossaryScreen },
+  GlossaryTerm: { component: GlossaryTermScreen },
+};

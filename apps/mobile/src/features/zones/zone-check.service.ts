@@ -11,6 +11,7 @@ import {
 import { loadZoneIndex, loadZones, type TextAssets } from './zones.repository';
 
 export interface ZoneReport {
+  point: Coordinates;
   /** Nearest first, overhead zones included. */
   restrictions: Restriction[];
   coverage: ZoneCoverage;
@@ -21,12 +22,16 @@ export type RecordedRestriction = ZoneSnapshot['restrictions'][number];
 export async function checkZones(assets: TextAssets, point: Coordinates): Promise<ZoneReport> {
   const index = await loadZoneIndex(assets);
   const zones = await loadZones(assets, createBoxAround(point, QUERY_RADIUS_M));
-  return { restrictions: findRestrictions(zones, point), coverage: findCoverage(index, point) };
+  return {
+    point,
+    restrictions: findRestrictions(zones, point),
+    coverage: findCoverage(index, point),
+  };
 }
 
 export function toRecordedRestriction({ zone, distanceM }: Restriction): RecordedRestriction {
   return {
-    name: zone.name || (zone.code ?? ''),
+    name: zone.name,
     type: zone.type,
     distanceM,
     ruleRef: zone.ruleRef,

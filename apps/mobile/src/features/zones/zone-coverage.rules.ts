@@ -47,3 +47,8 @@ export function findCoverage(index: ZoneIndex, point: Coordinates): ZoneCoverage
     countries,
   };
 }
+
+export function getCoverageLevel(coveredTypes: readonly ZoneType[]): 'none' | 'partial' | 'full' {
+  if (coveredTypes.length === 0) return 'none';
+  return ZONE_TYPES.every((type) => coveredTypes.includes(type)) ? 'full' : 'partial';
+}

@@ -52,7 +52,7 @@ interface ZoneProperties {
   id: string;
   type: ZoneType;
   kind: ZoneKind;
-  /** As published; empty if the publisher gives none. */
+  /** As published. An unnamed zone has its `code` here, or an empty string. */
   name: string;
   /** The ICAO code or the publisher's designator. */
   code: string | null;

@@ -1,4 +1,7 @@
-import type { ZonesRoutes } from '../../navigation/zones.routes';
 import type { ScreenTable } from '../../navigation/screen-table';
+import type { ZonesRoutes } from '../../navigation/zones.routes';
+import { ZonesScreen } from './ZonesScreen';
 
-export const zonesScreens: ScreenTable<ZonesRoutes> = {};
+export const zonesScreens: ScreenTable<ZonesRoutes> = {
+  Zones: { component: ZonesScreen, options: { headerShown: false } },
+};

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useFormatter, useStrings } from '../../../i18n/useLocale';
+import type { MapMarker, MapViewProps } from '../../../platform/map-view';
+import { useDependencies } from '../../../platform/useDependencies';
+import { createPinMarker, createPositionMarker } from '../../locations/location-markers';
+import type { CurrentLocation } from '../../locations/useCurrentLocation';
+import { createBoxAround } from '../bounding-box';
+import { useZoneLayers } from '../useZoneLayers';
+import type { Zone } from '../zone';
+import type { Airfield, ZoneLayerId } from '../zone-map.rules';
+import { QUERY_RADIUS_M } from '../zone-query.rules';
+import { zoneStrings } from '../zones.strings';
+import { AirfieldMarker, MapLabel } from './map-overlays';
+
+interface ZoneMapProps extends Pick<MapViewProps, 'insets' | 'onLongPress' | 'onViewportChange'> {
+  location: Pick<CurrentLocation, 'coordinates' | 'source'>;
+  zones: readonly Zone[];
+  airfields: readonly Airfield[];
+  hiddenLayerIds: readonly ZoneLayerId[];
+  cameraRevision: number;
+}
+
+export function ZoneMap({
+  location,
+  zones,
+  airfields,
+  hiddenLayerIds,
+  cameraRevision,
+  ...mapProps
+}: ZoneMapProps): ReactNode {
+  const t = useStrings(zoneStrings);
+  const { formatDistance } = useFormatter();
+  const { MapView } = useDependencies();
+  const { coordinates, source } = location;
+  const layers = useZoneLayers(zones, hiddenLayerIds, coordinates);
+  const { west, south, east, north } = createBoxAround(coordinates, QUERY_RADIUS_M);
+  const bounds = { southWest: { lat: south, lon: west }, northEast: { lat: north, lon: east } };
+
+  const markers: MapMarker[] = [
+    ...airfields.map(({ id, type, position }) => ({
+      id,
+      coordinates: position,
+      view: <AirfieldMarker type={type} />,
+    })),
+    {
+      id: 'radius',
+      coordinates: { lat: south, lon: coordinates.lon },
+      view: <MapLabel text={formatDistance(QUERY_RADIUS_M)} />,
+    },
+    source === 'gps' ? createPositionMarker(coordinates) : createPinMarker(coordinates),
+  ];
+
+  return (
+    <MapView
+      {...mapProps}
+      accessibilityLabel={t('mapLabel')}
+      longPressLabel={t('checkMapCentre')}
+      camera={{ bounds, revision: cameraRevision }}
+      layers={layers}
+      markers={markers}
+    />
+  );
+}

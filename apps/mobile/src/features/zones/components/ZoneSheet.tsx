@@ -1,0 +1,57 @@
+import { Callout, MapSheet, SkeletonList } from '@hoverbook/ui';
+import { type ReactNode, useState } from 'react';
+import { commonStrings } from '../../../i18n/common.strings';
+import { useFormatter, useStrings } from '../../../i18n/useLocale';
+import { LocationNotice } from '../../locations/LocationNotice';
+import type { CurrentLocation } from '../../locations/useCurrentLocation';
+import type { Restriction } from '../zone-query.rules';
+import { getReportTitle } from '../zone.presenter';
+import { useRetryZones, useZoneReport } from '../zones.store';
+import { zoneStrings } from '../zones.strings';
+import { ZoneDetailSheet } from './ZoneDetailSheet';
+import { ZoneReportView } from './ZoneReportView';
+
+interface ZoneSheetProps {
+  location: Pick<CurrentLocation, 'coordinates' | 'name'>;
+  onHeightChange: (height: number) => void;
+}
+
+/** Lists the restrictions around `location`. */
+export function ZoneSheet({ location, onHeightChange }: ZoneSheetProps): ReactNode {
+  const t = useStrings(zoneStrings);
+  const tCommon = useStrings(commonStrings);
+  const formatter = useFormatter();
+  const { data: report, isPending, isError } = useZoneReport(location.coordinates);
+  const retry = useRetryZones();
+  const [selectedRestriction, setSelectedRestriction] = useState<Restriction | null>(null);
+  const statusTitle = t(isError ? 'notChecked' : 'checking');
+  // Far from any town, the name is the coordinates.
+  const subtitleParts = new Set([location.name, formatter.formatCoordinates(location.coordinates)]);
+
+  return (
+    <>
+      <MapSheet
+        title={report ? getReportTitle(report, formatter) : statusTitle}
+        subtitle={[...subtitleParts].join(' · ')}
+        onHeightChange={onHeightChange}
+      >
+        <LocationNotice />
+        {isPending && <SkeletonList rowCount={4} />}
+        {isError && (
+          <Callout
+            tone="danger"
+            message={t('loadFailed')}
+            action={{ label: tCommon('tryAgain'), onPress: retry }}
+          />
+        )}
+        {report && <ZoneReportView report={report} onSelect={setSelectedRestriction} />}
+      </MapSheet>
+      {selectedRestriction && (
+        <ZoneDetailSheet
+          restriction={selectedRestriction}
+          onClose={() => setSelectedRestriction(null)}
+        />
+      )}
+    </>
+  );
+}
