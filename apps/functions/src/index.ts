@@ -12,8 +12,8 @@ import { fetchLiveClassUrl } from './campus/live-class.service';
 import { defineStudentCallable } from './campus/student-callable';
 import { syncCourses } from './campus/sync.service';
 import { fetchLessonVideo, submitLessonVideoResult } from './campus/video/video.service';
-import { MoodleSite } from './moodle/moodle-site';
-import { campusEmailDomain, campusUrl, trafficContact, trafficFeedUrl } from './settings';
+import { createCampusSite } from './campus-site';
+import { campusEmailDomain, trafficContact, trafficFeedUrl } from './settings';
 import { signInStudent } from './sign-in/sign-in.service';
 import { createTrafficHandler } from './traffic/traffic.handler';
 
@@ -40,7 +40,7 @@ export const signIn = defineCallable('signIn', (credentials, request) =>
     {
       auth: getAuth(),
       firestore: getFirestore(),
-      site: new MoodleSite(campusUrl.value()),
+      site: createCampusSite(),
       emailDomain: campusEmailDomain.value(),
       callerAddress: getCallerAddress(request.rawRequest),
       nowMs: Date.now(),

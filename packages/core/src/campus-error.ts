@@ -24,8 +24,9 @@ export class CampusError extends Error {
   constructor(
     readonly failure: CampusFailure,
     message: string = `Campus operation failed with "${failure}"`,
+    options?: ErrorOptions,
   ) {
-    super(message);
+    super(message, options);
   }
 }
 

@@ -6,6 +6,12 @@ const MAX_RESPONSE_BYTES = 16_000_000;
 const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost'];
 const FILE_SCRIPT_PATTERN = /^(?:\/webservice)?\/pluginfile\.php(\/.+)$/;
 
+interface RequestLimits {
+  timeoutMs?: number;
+  /** Aborts every pending and later request. */
+  deadline?: AbortSignal;
+}
+
 /** The configured campus. It is the only destination of a request that carries a secret. */
 export class MoodleSite {
   /** Has no trailing slash. */
@@ -13,7 +19,7 @@ export class MoodleSite {
 
   constructor(
     campusUrl: string,
-    private readonly timeoutMs: number = DEFAULT_TIMEOUT_MS,
+    private readonly limits: RequestLimits = {},
   ) {
     const { protocol, hostname, origin, pathname } = new URL(campusUrl);
     if (protocol !== 'https:' && !LOOPBACK_HOSTNAMES.includes(hostname)) {
@@ -36,7 +42,8 @@ export class MoodleSite {
       return await axios.request<T>({
         ...config,
         url: this.baseUrl + path,
-        signal: AbortSignal.timeout(this.timeoutMs),
+        timeout: this.limits.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+        signal: this.limits.deadline,
         maxContentLength: MAX_RESPONSE_BYTES,
         maxRedirects: 0,
       });

@@ -51,8 +51,17 @@ describe('requests to the campus', () => {
     campus.override = () => new Promise(() => undefined);
 
     await expect(
-      requestToken(new MoodleSite(campus.server.baseUrl, 20), CREDENTIALS),
+      requestToken(new MoodleSite(campus.server.baseUrl, { timeoutMs: 20 }), CREDENTIALS),
     ).rejects.toMatchObject({ failure: 'campus-unavailable' });
+  });
+
+  it('sends no request after the deadline', async () => {
+    const site = new MoodleSite(campus.server.baseUrl, { deadline: AbortSignal.abort() });
+
+    await expect(requestToken(site, CREDENTIALS)).rejects.toMatchObject({
+      failure: 'campus-unavailable',
+    });
+    expect(campus.requests).toEqual([]);
   });
 
   it('follows no redirect', async () => {

@@ -1,12 +1,16 @@
 import { createAuthRepository } from '../features/auth/auth.repository';
 import { FirebaseConnection } from '../features/auth/firebase-connection';
 import { createCampusRepository } from '../features/campus/campus.repository';
+import { createCloudBackupRepository } from '../features/cloud-backup/cloud-backup.repository';
 import { createTrafficClient } from '../features/traffic/traffic.client';
 import type { AppDependencies } from '../platform/app-dependencies';
 import type { AppSettings } from '../platform/app-settings';
 import type { SecureStore } from '../platform/secure-store';
 
-export type ServerServices = Pick<AppDependencies, 'auth' | 'campus' | 'trafficSource'>;
+export type ServerServices = Pick<
+  AppDependencies,
+  'auth' | 'campus' | 'cloudBackup' | 'trafficSource'
+>;
 
 function createFirebaseConnection(
   settings: AppSettings['firebase'],
@@ -29,6 +33,7 @@ export function createServerServices(
   return {
     auth: createAuthRepository({ firebase, network, secureStore, campusUrl: settings.campusUrl }),
     campus: createCampusRepository({ firebase, network }),
+    cloudBackup: createCloudBackupRepository({ firebase, network }),
     trafficSource: createTrafficClient(settings.trafficUrl),
   };
 }

@@ -32,7 +32,8 @@ function toCampusError(error: unknown, network: NetworkStatus): CampusError {
   // A dropped connection has the same codes as a server fault.
   const defaultFailure = network.isOnline() ? 'campus-unavailable' : 'offline';
   const failure = details?.failure ?? FAILURE_BY_ERROR_CODE[code] ?? defaultFailure;
-  return new CampusError(failure, `Request failed with "${failure}" (code "${code}")`);
+  const message = `Request failed with "${failure}" (code "${code}")`;
+  return new CampusError(failure, message, { cause: error });
 }
 
 /** Runs `sendRequest` with a timeout, and converts every rejection to a `CampusError`. */
