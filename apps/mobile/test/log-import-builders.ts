@@ -1,4 +1,5 @@
 import type { LogImport } from '../src/features/log-import/log-import.schema';
+import type { LogSample } from '../src/features/log-import/parsers/log-sample';
 import { buildRecordHeader } from './builders';
 
 /** The default period lies inside the default flight of `buildFlight`. */
@@ -26,4 +27,17 @@ export function buildLogImport(overrides: Partial<LogImport> = {}): LogImport {
     importedAt: '2027-02-15T18:00:00.000Z',
     ...overrides,
   };
+}
+
+/** Builds one sample per entry, a second apart unless the entry sets `t`. */
+export function buildSamples(entries: readonly Partial<LogSample>[]): LogSample[] {
+  const emptyValues = {
+    lat: null,
+    lon: null,
+    altM: null,
+    speedMs: null,
+    batteryPct: null,
+    headingDeg: null,
+  };
+  return entries.map((entry, index) => ({ ...emptyValues, t: index, ...entry }));
 }

@@ -2,6 +2,7 @@ import { RADIANS_PER_DEGREE } from '@hoverbook/core/geodesy';
 import { RECORD_TYPES } from '../../src/features/log-import/parsers/binary-samples';
 import { getMaskLookup } from '../../src/features/log-import/parsers/binary-scrambling';
 import type { RawSample } from '../../src/features/log-import/parsers/log-sample';
+import { concatenateChunks } from '../memory-file-handles';
 import { getSampleClockMs, getVelocityMs, type SimulatedFlight } from './flight-simulator';
 
 interface BinaryEncoderOptions {
@@ -14,16 +15,6 @@ interface BinaryEncoderOptions {
 
 const ENCRYPTED_RECORDS_OFFSET = 809;
 const AUXILIARY_DATA_SIZE = 697;
-
-export function concatenateBytes(parts: readonly ArrayLike<number>[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((total, part) => total + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
-}
 
 function createBlock(size: number, writeFields: (view: DataView) => void): Uint8Array {
   const bytes = new Uint8Array(size);
@@ -38,8 +29,8 @@ function writeText(view: DataView, offset: number, size: number, text: string): 
 function scrambleData(type: number, data: Uint8Array): Uint8Array {
   const getMaskByte = getMaskLookup();
   const seed = data.reduce((sum, byte) => sum + byte, 0) & 0xff;
-  const checkedData = concatenateBytes([data, [(seed + type) & 0xff]]);
-  return concatenateBytes([
+  const checkedData = concatenateChunks([data, [(seed + type) & 0xff]]);
+  return concatenateChunks([
     [seed],
     checkedData.map((byte, index) => byte ^ getMaskByte(type, seed, index)),
   ]);
@@ -47,7 +38,7 @@ function scrambleData(type: number, data: Uint8Array): Uint8Array {
 
 export function encodeRecord(type: number, data: Uint8Array, isScrambled = true): Uint8Array {
   const content = isScrambled ? scrambleData(type, data) : data;
-  return concatenateBytes([[type, content.length], content, [0xff]]);
+  return concatenateChunks([[type, content.length], content, [0xff]]);
 }
 
 function encodeSampleRecords(
@@ -69,7 +60,7 @@ function encodeSampleRecords(
   const clock = createBlock(18, (view) =>
     view.setBigInt64(10, BigInt(getSampleClockMs(flight, sample)), true),
   );
-  return concatenateBytes([
+  return concatenateChunks([
     encodeRecord(RECORD_TYPES.smartBattery, battery, isScrambled),
     encodeRecord(RECORD_TYPES.osd, osd, isScrambled),
     encodeRecord(RECORD_TYPES.clock, clock, isScrambled),
@@ -88,7 +79,7 @@ function encodeRecords(
   });
   const records = flight.samples.map((sample) => encodeSampleRecords(flight, sample, isScrambled));
   records.splice(1, 0, insertedBytes);
-  return concatenateBytes([encodeRecord(RECORD_TYPES.recover, recover, isScrambled), ...records]);
+  return concatenateChunks([encodeRecord(RECORD_TYPES.recover, recover, isScrambled), ...records]);
 }
 
 function encodeDetails(flight: SimulatedFlight, version: number, distanceM: number): Uint8Array {
@@ -124,7 +115,7 @@ function encodeEncryptedLog(version: number, details: Uint8Array): Uint8Array {
   data.set(details, 3);
   const content = scrambleData(0, data);
   const keyBlock = [1, 4, 0, 1, 0, 3, 0];
-  return concatenateBytes([
+  return concatenateChunks([
     encodePrefix(version, ENCRYPTED_RECORDS_OFFSET, details.length),
     createBlock(3, (view) => view.setUint16(1, content.length, true)),
     content,
@@ -147,5 +138,7 @@ export function encodeBinaryLog(
 
   const records = encodeRecords(flight, version > 6, insertedBytes);
   const prefix = encodePrefix(version, (version < 6 ? 12 : 100) + records.length, details.length);
-  return concatenateBytes(version === 12 ? [prefix, details, records] : [prefix, records, details]);
+  return concatenateChunks(
+    version === 12 ? [prefix, details, records] : [prefix, records, details],
+  );
 }

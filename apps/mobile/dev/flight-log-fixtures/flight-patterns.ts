@@ -7,12 +7,11 @@ function sampleCurve(pointCount: number, getWaypoint: (fraction: number) => Wayp
 
 function createSurveyPattern(legCount: number): Waypoint[] {
   const rotation = 0.14;
-  const corners = Array.from({ length: 2 * legCount }, (_value, index): Waypoint => {
+  return Array.from({ length: 2 * legCount }, (_value, index): Waypoint => {
     const east = Math.floor(index / 2) * (1.2 / (legCount - 1));
     const north = Math.ceil(index / 2) % 2;
     return [east + rotation * north, north - rotation * east];
   });
-  return [...corners, [0.5, -0.24], [0, 0]];
 }
 
 export const FLIGHT_PATTERNS = {

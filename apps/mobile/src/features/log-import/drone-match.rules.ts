@@ -25,22 +25,9 @@ export function getFullModelName(aircraft: LogAircraft): string | null {
   return aircraft.model === null ? aircraft.name : `DJI ${aircraft.model}`;
 }
 
-function findOnlyDrone(
-  drones: readonly Drone[],
-  isMatch: (drone: Drone) => boolean,
-): Drone | undefined {
-  const matches = drones.filter(isMatch);
-  return matches.length === 1 ? matches[0] : undefined;
-}
-
-/** Drones of one production batch share a truncated serial number; then none is returned. */
-export function findDroneBySerial(
-  drones: readonly Drone[],
-  serial: string | null,
-): Drone | undefined {
-  return findOnlyDrone(drones, (drone) =>
-    areSerialsEqual(normalizeSerial(drone.serialNumber), serial),
-  );
+/** Several can match: drones of one production batch share a truncated serial number. */
+export function filterDronesBySerial(drones: readonly Drone[], serial: string | null): Drone[] {
+  return drones.filter((drone) => areSerialsEqual(normalizeSerial(drone.serialNumber), serial));
 }
 
 function normalizeModel(model: string): string {
@@ -54,11 +41,11 @@ export function findDroneByModel(
 ): Drone | undefined {
   const model = getFullModelName(aircraft);
   if (model === null) return undefined;
-  return findOnlyDrone(
-    drones,
+  const matches = drones.filter(
     (drone) =>
       !drone.archived &&
       normalizeModel(drone.model) === normalizeModel(model) &&
       !areSerialsConflicting(normalizeSerial(drone.serialNumber), aircraft.serial),
   );
+  return matches.length === 1 ? matches[0] : undefined;
 }

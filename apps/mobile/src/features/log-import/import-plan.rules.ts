@@ -4,7 +4,7 @@ import {
   areSerialsConflicting,
   areSerialsEqual,
   findDroneByModel,
-  findDroneBySerial,
+  filterDronesBySerial,
 } from './drone-match.rules';
 import {
   createFlightFromLog,
@@ -17,6 +17,7 @@ import {
   findConcurrentLog,
   findSameRecording,
   hasSameContent,
+  isMoreComplete,
   mergeTrack,
 } from './log-duplicate.rules';
 import { arePeriodsConcurrent, getLogPeriod } from './log-period.rules';
@@ -39,7 +40,7 @@ export interface ImportContext {
   defaultDroneId: string | undefined;
   /** The flight from which the import was opened. */
   defaultFlightId: string | undefined;
-  /** Shown for a file without a clock until the pilot enters its start. */
+  /** Stands in for the start of a file without a clock until the pilot enters it. */
   defaultStartMs: number;
   hasSamplesFile: (samplesPath: string) => boolean;
 }
@@ -53,7 +54,7 @@ export interface PlannedImport {
   flight: FlightInput;
   /** The saved flights, and those that the previous files create. */
   linkableFlights: readonly FlightInput[];
-  /** The file's start with the pilot's correction; `null` while neither gives one. */
+  /** The start that the pilot sees; `null` until one is entered for a file without a clock. */
   startMs: number | null;
   /** What the pilot has to answer before the file can be saved. */
   pendingInput: 'start' | 'drone' | null;
@@ -79,9 +80,7 @@ function findFlight(flightId: string | undefined, context: ImportContext): Fligh
 }
 
 function placeRepeatedLog(savedLog: LogInput, log: LogInput, context: ImportContext): Placement {
-  const isMoreComplete =
-    savedLog.isTruncated && (!log.isTruncated || log.durationS > savedLog.durationS);
-  return log.samplesPath !== null && (!hasTrack(savedLog, context) || isMoreComplete)
+  return log.samplesPath !== null && (!hasTrack(savedLog, context) || isMoreComplete(log, savedLog))
     ? { action: 'add_track', log: mergeTrack(savedLog, log) }
     : { action: 'duplicate', log: savedLog };
 }
@@ -102,27 +101,41 @@ function placeByTime(log: LogInput, context: ImportContext): Placement | undefin
 
 /** Skips a flight whose drone or logs show that it was flown with another aircraft. */
 function suggestFlight(log: LogInput, context: ImportContext): FlightInput | undefined {
-  const drone = findDroneBySerial(context.drones, log.droneSerial);
+  const drones = filterDronesBySerial(context.drones, log.droneSerial);
   const isOtherAircraft = (other: LogInput): boolean =>
     areSerialsConflicting(other.droneSerial, log.droneSerial) ||
     arePeriodsConcurrent(getLogPeriod(other), getLogPeriod(log));
   return listOverlappingFlights(context.flights, log).find(
     (flight) =>
-      (!drone || drone.id === flight.droneId) &&
+      (drones.length === 0 || drones.some(({ id }) => id === flight.droneId)) &&
       !context.logs.some((other) => other.flightId === flight.id && isOtherAircraft(other)),
   );
 }
 
 /** A log can name the flight controller, not the airframe, so earlier imports are also searched. */
 function suggestDroneId({ aircraft }: LogCandidate, context: ImportContext): string | undefined {
+  const drones = filterDronesBySerial(context.drones, aircraft.serial);
+  if (drones.length > 0) return drones.length === 1 ? drones[0]?.id : undefined;
   const earlierLog = context.logs.findLast((log) =>
     areSerialsEqual(log.droneSerial, aircraft.serial),
   );
   return (
-    findDroneBySerial(context.drones, aircraft.serial)?.id ??
     findFlight(earlierLog?.flightId, context)?.droneId ??
     findDroneByModel(context.drones, aircraft)?.id ??
     (aircraft.serial === null ? context.defaultDroneId : undefined)
+  );
+}
+
+function getStartMs(
+  candidate: LogCandidate,
+  choice: ImportChoice,
+  context: ImportContext,
+): number | null {
+  const defaultFlight = findFlight(context.defaultFlightId, context);
+  return (
+    choice.startMs ??
+    candidate.startMs ??
+    (defaultFlight ? Date.parse(defaultFlight.startAt) : null)
   );
 }
 
@@ -132,7 +145,7 @@ function placeCandidate(
   context: ImportContext,
 ): Placement {
   const { content, newFlightId } = candidate;
-  const startMs = choice.startMs ?? candidate.startMs;
+  const startMs = getStartMs(candidate, choice, context);
   const log = {
     ...content,
     flightId: newFlightId,
@@ -177,7 +190,7 @@ function planCandidate(
     log,
     pendingInput,
     linkableFlights: context.flights,
-    startMs: choice.startMs ?? candidate.startMs,
+    startMs: getStartMs(candidate, choice, context),
     flight: linkLogToFlight(flight, context.logs, log),
   };
 }

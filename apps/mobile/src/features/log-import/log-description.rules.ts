@@ -4,8 +4,9 @@ import { createTranslator } from '../../i18n/strings';
 import type { LogContent } from './log-candidate.rules';
 import { logStrings } from './log-import.strings';
 
+/** A line breaks between the details, not inside one. */
 export function joinDetails(details: readonly (string | false)[]): string {
-  return details.filter(Boolean).join(' · ');
+  return details.flatMap((detail) => (detail ? detail.replaceAll(' ', '\u00a0') : [])).join(' · ');
 }
 
 /** Rounds up like the logbook, but shows a recording of under a minute in seconds. */

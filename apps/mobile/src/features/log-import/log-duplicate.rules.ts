@@ -71,12 +71,31 @@ export function findConcurrentLog(logs: readonly LogInput[], log: LogInput): Log
   );
 }
 
-/** Returns `savedLog` with the track of `log`. A truncated track replaces no complete figures. */
+/** A text file that is truncated at a line ending differs from a complete one only by duration. */
+function isShorter(log: LogContent, other: LogContent): boolean {
+  const toleranceS = log.isTruncated ? 0 : RECORDER_TOLERANCE_MS / SECOND_MS;
+  return log.durationS < other.durationS - toleranceS;
+}
+
+export function isMoreComplete(log: LogContent, savedLog: LogContent): boolean {
+  if (isShorter(savedLog, log)) return true;
+  return savedLog.isTruncated && !log.isTruncated && !isShorter(log, savedLog);
+}
+
+/** Returns `savedLog` with the track of `log`. A partial track replaces no complete figures. */
 export function mergeTrack(savedLog: LogInput, log: LogInput): LogInput {
   const { id, flightId, startAt } = savedLog;
   const droneSerial = savedLog.droneSerial ?? log.droneSerial;
   const mergedLog = { ...log, id, flightId, startAt, droneSerial };
-  if (!log.isTruncated || log.durationS > savedLog.durationS) return mergedLog;
+  if (!isShorter(log, savedLog)) return mergedLog;
   const { durationS, distanceM, maxHeightM, maxSpeedMs, batteryEndPct } = savedLog;
-  return { ...mergedLog, durationS, distanceM, maxHeightM, maxSpeedMs, batteryEndPct };
+  return {
+    ...mergedLog,
+    isTruncated: true,
+    durationS,
+    distanceM,
+    maxHeightM,
+    maxSpeedMs,
+    batteryEndPct,
+  };
 }

@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '@hoverbook/core/event-loop';
 import type { Coordinates } from '@hoverbook/core/geodesy';
 import { fromWallClockMs, toIsoInstant } from '@hoverbook/core/time';
 import type { AppDependencies } from '../../platform/app-dependencies';
@@ -46,10 +47,6 @@ export interface ReadProgress {
 export interface ReadResult {
   candidates: LogCandidate[];
   rejectedFiles: RejectedFile[];
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 /** Rejects a video or a .DAT log from its size or its first bytes, without reading the rest. */

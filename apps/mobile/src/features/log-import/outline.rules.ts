@@ -6,9 +6,18 @@ import { type Point, simplifyPolyline } from './polyline.rules';
 const MIN_EXTENT_M = 5;
 /** Detail below this fraction of the extent is invisible at the sizes that an outline is drawn. */
 const RELATIVE_TOLERANCE = 0.002;
+/** Bounds the cost of simplification, which runs without yielding to the event loop. */
+const MAX_INPUT_POINT_COUNT = 2000;
+
+function decimatePositions(positions: readonly Coordinates[]): Coordinates[] {
+  const stride = Math.ceil(positions.length / MAX_INPUT_POINT_COUNT);
+  return positions.filter(
+    (_position, index) => index % stride === 0 || index === positions.length - 1,
+  );
+}
 
 /** Projects to metres east (x) and south (y) of the first position, across the antimeridian too. */
-export function projectTrack(positions: readonly Coordinates[]): Point[] {
+function projectTrack(positions: readonly Coordinates[]): Point[] {
   const [origin] = positions;
   if (!origin) return [];
   const metresPerLonDegree = METRES_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE);
@@ -20,7 +29,7 @@ export function projectTrack(positions: readonly Coordinates[]): Point[] {
 
 /** Returns the track centred in the unit square with its aspect ratio, as x0, y0, x1, y1, ... */
 export function createOutline(positions: readonly Coordinates[]): number[] {
-  const points = projectTrack(positions);
+  const points = projectTrack(decimatePositions(positions));
   let [minX, maxX, minY, maxY] = [0, 0, 0, 0];
   for (const { x, y } of points) {
     if (x < minX) minX = x;

@@ -1,6 +1,7 @@
 import { showToast } from '@hoverbook/ui';
 import { useEffect, useRef, useState } from 'react';
 import { useStrings } from '../../i18n/useLocale';
+import { getDeviceTimeZone } from '../../platform/device-time-zone';
 import { useDependencies } from '../../platform/useDependencies';
 import { usePlaceNameFinder } from '../locations/usePlaceName';
 import { importStrings } from './import-screen.strings';
@@ -37,10 +38,9 @@ export function useLogFileReader(): LogFileReader {
 
     abortControllerRef.current?.abort();
     abortControllerRef.current = new AbortController();
-    const fallbackTimeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
     const result = await readLogFiles(
       files,
-      { createId, getNowMs, findPlaceName, fallbackTimeZone },
+      { createId, getNowMs, findPlaceName, fallbackTimeZone: getDeviceTimeZone() },
       { signal: abortControllerRef.current.signal, onProgress: setProgress },
     );
     if (result) setProgress(null);

@@ -9,7 +9,7 @@ import { joinDetails } from '../log-description.rules';
 import type { PlanEditorProps } from './plan-editor';
 
 /** Any other flight can take a record from its own detail screen. */
-const MAX_FLIGHT_OPTION_COUNT = 15;
+const MAX_FLIGHT_OPTION_COUNT = 8;
 
 export function FlightChoice({ plan, onChoose }: PlanEditorProps): ReactNode {
   const t = useStrings(importStrings);

@@ -38,6 +38,10 @@ export function ImportResultList({ model }: { model: LogImportModel }): ReactNod
   const { plans, savedPlans, rejectedFiles } = model;
   const items = [
     ...createSection(
+      t('rejectedTitle'),
+      rejectedFiles.map((file) => ({ kind: 'rejected', key: file.id, file })),
+    ),
+    ...createSection(
       t('reviewTitle'),
       createPlanItems(
         'planned',
@@ -51,10 +55,6 @@ export function ImportResultList({ model }: { model: LogImportModel }): ReactNod
         'planned',
         plans.filter(({ action }) => action === 'duplicate'),
       ),
-    ),
-    ...createSection(
-      t('rejectedTitle'),
-      rejectedFiles.map((file) => ({ kind: 'rejected', key: file.id, file })),
     ),
   ];
 

@@ -10,7 +10,13 @@ import type { LogImport } from '../log-import.schema';
 import { removeLog } from '../log-import.service';
 import { replayStrings } from '../replay/replay.strings';
 
-export function LogMenuButton({ log }: { log: LogImport }): ReactNode {
+export function LogMenuButton({
+  log,
+  variant,
+}: {
+  log: LogImport;
+  variant: 'plain' | 'floating';
+}): ReactNode {
   const t = useStrings(replayStrings);
   const tCommon = useStrings(commonStrings);
   const navigation = useAppNavigation();
@@ -38,6 +44,7 @@ export function LogMenuButton({ log }: { log: LogImport }): ReactNode {
     <>
       <IconButton
         icon="dots-horizontal"
+        variant={variant}
         label={tCommon('moreActions')}
         onPress={() => setIsOpen(true)}
       />

@@ -23,13 +23,16 @@ export function LogScreen({
   const formatter = useFormatter();
   const figures = combineLogFigures([log]);
   return (
-    <Screen title={t('title')} footer={footer}>
+    <Screen
+      title={t('title')}
+      actions={<LogMenuButton log={log} variant="plain" />}
+      footer={footer}
+    >
       <Card>
         <FileHeader
           title={placeName}
           fileName={log.fileName}
           leading={<OutlineTile outline={log.outline} />}
-          trailing={<LogMenuButton log={log} />}
         />
         <Text variant="callout" color="secondary">
           {joinDetails([

@@ -1,20 +1,21 @@
 import { Card, Icon, IconTile } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
-import { useFormatter } from '../../../i18n/useLocale';
+import { useFormatter, useStrings } from '../../../i18n/useLocale';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import type { PlannedImport } from '../import-plan.rules';
-import { formatLogDuration, joinDetails } from '../log-description.rules';
+import { importStrings } from '../import-screen.strings';
 import { FileHeader } from './FileHeader';
 
 export function SavedImportCard({ plan }: { plan: PlannedImport }): ReactNode {
+  const t = useStrings(importStrings);
   const formatter = useFormatter();
   const navigation = useAppNavigation();
   const { log, flight, candidate } = plan;
   const { fileName } = candidate.content;
-  const title = joinDetails([
-    formatter.formatDateTime(log.startAt, flight.timeZone),
-    formatLogDuration(log.durationS, formatter),
-  ]);
+  const title =
+    plan.action === 'add_track'
+      ? t('trackAdded')
+      : formatter.formatDateTime(log.startAt, flight.timeZone);
   return (
     <Card
       aria-label={`${title}, ${fileName}`}

@@ -1,4 +1,4 @@
-import { Callout, MapSheet, Stack } from '@hoverbook/ui';
+import { MapSheet, Stack } from '@hoverbook/ui';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { MapScreen } from '../../../components/MapScreen';
@@ -39,7 +39,12 @@ export function TrackReplay({
           insets={{ top: topHeight, bottom: sheetHeight }}
         />
       }
-      actions={<TrackExportButton fixes={track.fixes} {...viewProps} />}
+      actions={
+        <>
+          <TrackExportButton fixes={track.fixes} {...viewProps} />
+          <LogMenuButton log={log} variant="floating" />
+        </>
+      }
       onTopHeightChange={setTopHeight}
     >
       <MapSheet
@@ -48,7 +53,6 @@ export function TrackReplay({
           log.isTruncated && t('incomplete'),
           describeLogFigures(log, formatter),
         ])}
-        headerAccessory={<LogMenuButton log={log} />}
         restingFraction={0.66}
         onHeightChange={setSheetHeight}
       >
@@ -61,7 +65,6 @@ export function TrackReplay({
           />
           <PlaybackControls replay={replay} playback={playback} />
         </Stack>
-        {log.isTruncated && <Callout message={t('truncatedMessage')} />}
       </MapSheet>
     </MapScreen>
   );

@@ -35,6 +35,9 @@ function parseNumber(text: string, decimalSeparator: string | null): number {
   const asciiText = text.normalize('NFKC').replaceAll('−', '-');
   if (asciiText !== text) return parseNumber(asciiText, decimalSeparator);
 
+  // A spreadsheet that expects decimal commas turns the latitude 40.5712000 into 405.712.000.
+  if (decimalSeparator && text.split(decimalSeparator).length > 2) return Number.NaN;
+
   // With a known decimal separator, the other one in "1,700" or "1.700" groups thousands.
   const result = parseDecimal(text, {
     isInteger: decimalSeparator !== null && !text.includes(decimalSeparator),
