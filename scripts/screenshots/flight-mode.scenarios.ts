@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@hoverbook/core/time';
 import type { Page } from 'playwright-core';
+import { clickButton } from './page-actions';
 import type { Scenario } from './scenario';
 
 const route = { name: 'Flight' } as const;
@@ -53,18 +54,18 @@ export const scenarios: Scenario[] = [
     name: 'closing-overnight',
     route: closingRoute,
     sampleData: ['default', 'loadOvernightFlightSample'],
-    steps: (page) => page.getByRole('button', { name: 'Save flight' }).click(),
+    steps: (page) => clickButton(page, 'Save flight'),
   },
   {
     name: 'discard',
     route,
     sampleData: ['default', 'loadRunningFlightSample'],
-    steps: (page) => page.getByRole('button', { name: 'Discard flight' }).click(),
+    steps: (page) => clickButton(page, 'Discard flight'),
   },
   {
     name: 'agro-offer',
     route: closingRoute,
     sampleData: ['default', 'loadLandedAgroFlightSample'],
-    steps: (page) => page.getByRole('button', { name: 'Save flight' }).click(),
+    steps: (page) => clickButton(page, 'Save flight'),
   },
 ];

@@ -1,10 +1,16 @@
 import { HOUR_MS } from '@hoverbook/core/time';
-import type { Scenario } from './scenario';
+import { clickButton } from './page-actions';
+import type { PreviewDriver, Scenario } from './scenario';
+
+async function restartAfterHours(preview: PreviewDriver, hourCount: number): Promise<void> {
+  await preview.advanceClock(hourCount * HOUR_MS);
+  await preview.restart();
+}
 
 export const scenarios: Scenario[] = [
   { name: 'go', sampleData: true },
-  { name: 'caution', sampleData: true, steps: (_, preview) => preview.advanceClock(4 * HOUR_MS) },
-  { name: 'no-go', sampleData: true, steps: (_, preview) => preview.advanceClock(6 * HOUR_MS) },
+  { name: 'caution', sampleData: true, steps: (_, preview) => restartAfterHours(preview, 4) },
+  { name: 'no-go', sampleData: true, steps: (_, preview) => restartAfterHours(preview, 6) },
   { name: 'fresh-install' },
   { name: 'loading', sampleData: true, modes: { weather: 'slow', assets: 'slow' } },
   { name: 'offline', sampleData: true, modes: { network: 'offline' } },
@@ -13,7 +19,7 @@ export const scenarios: Scenario[] = [
     sampleData: true,
     async steps(_, preview) {
       await preview.setMode('weather', 'failing');
-      await preview.advanceClock(12 * HOUR_MS);
+      await restartAfterHours(preview, 12);
     },
   },
   { name: 'long-names', sampleData: ['default', 'loadLongNamesSample'] },
@@ -22,7 +28,7 @@ export const scenarios: Scenario[] = [
     sampleData: ['default', 'loadRunningFlightSample'],
     async steps(page, preview) {
       await preview.scrollTo(5000);
-      await page.getByRole('button', { name: 'Start flight' }).click();
+      await clickButton(page, 'Start flight');
     },
   },
 ];

@@ -1,28 +1,28 @@
 import { HOUR_MS } from '@hoverbook/core/time';
-import type { Page } from 'playwright-core';
+import { clickButton, clickControl } from './page-actions';
 import type { Scenario } from './scenario';
 
 const route = { name: 'Weather' } as const;
 const withSampleData = { route, sampleData: true };
-
-function selectDay(page: Page, weekday: string): Promise<void> {
-  return page.getByRole('radio', { name: weekday }).click();
-}
 
 function createHourScenario(name: string, weekday: string, time: string): Scenario {
   return {
     ...withSampleData,
     name,
     async steps(page) {
-      await selectDay(page, weekday);
-      await page.getByRole('button', { name: `${time},` }).click();
+      await clickControl(page, 'radio', weekday);
+      await clickButton(page, `${time},`);
     },
   };
 }
 
 export const scenarios: Scenario[] = [
   { ...withSampleData, name: 'today' },
-  { ...withSampleData, name: 'later-day', steps: (page) => selectDay(page, 'Saturday') },
+  {
+    ...withSampleData,
+    name: 'later-day',
+    steps: (page) => clickControl(page, 'radio', 'Saturday'),
+  },
   { ...withSampleData, name: 'night-and-credit', steps: (_, preview) => preview.scrollTo(5000) },
   createHourScenario('hour-no-go', 'Tuesday', '15:00'),
   createHourScenario('hour-go', 'Tuesday', '10:00'),
@@ -40,6 +40,8 @@ export const scenarios: Scenario[] = [
     async steps(_, preview) {
       await preview.setMode('network', 'offline');
       await preview.advanceClock(3 * HOUR_MS);
+      await preview.restart();
+      await preview.navigate(route);
     },
   },
 ];

@@ -5,13 +5,10 @@ import { flightCollection } from '../../src/features/flights/flight.schema';
 import { buildDrone, TEST_NOW } from '../builders';
 import { buildForecastSource } from '../forecast-builders';
 import { renderApp } from '../renderApp';
+import { pressButton } from '../user-actions';
 
 function seedDrone(overrides = {}) {
   return (database) => database.getCollection(droneCollection).save(buildDrone(overrides));
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function startFlightFromHome(app) {

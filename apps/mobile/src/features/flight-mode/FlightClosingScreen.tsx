@@ -55,7 +55,6 @@ function FlightClosingForm({ flight }: { flight: LandedFlight }): ReactNode {
           name="batteries"
           render={({ field: { value, onChange } }) => (
             <Stepper
-              icon="battery-high"
               label={tFlight('batteries')}
               value={value}
               onChange={onChange}
@@ -64,6 +63,8 @@ function FlightClosingForm({ flight }: { flight: LandedFlight }): ReactNode {
             />
           )}
         />
+      </ListCard>
+      <ListCard>
         <PostFlightChecklistRow flightId={flight.id} />
       </ListCard>
       <FlightPhotosField flightId={flight.id} />

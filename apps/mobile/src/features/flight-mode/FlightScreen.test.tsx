@@ -4,6 +4,7 @@ import { loadCompletedPreFlightSample } from '../../../dev/sample-data/flight-mo
 import { buildDrone, TEST_NOW } from '../../../test/builders';
 import { buildForecastSource } from '../../../test/forecast-builders';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton, pressControl } from '../../../test/user-actions';
 import { droneCollection } from '../drones/drone.schema';
 import { flightCollection } from '../flights/flight.schema';
 import { buildMatrixAssessment } from '../risk/__fixtures__/assessment-builders';
@@ -24,10 +25,6 @@ function renderBriefing({ isChecklistComplete = true, ...options } = {}) {
   });
 }
 
-async function pressByLabel(label) {
-  await userEvent.press(await screen.findByLabelText(label));
-}
-
 async function performFlight(app, durationMs) {
   await app.swipe('start-flight');
   await app.advanceClock(durationMs);
@@ -41,9 +38,9 @@ function readFlights(app) {
 describe('starting', () => {
   it('records the briefing at take-off', async () => {
     const app = await renderBriefing();
-    await pressByLabel('Training');
-    await pressByLabel(/^Risk assessment/);
-    await pressByLabel(/^Roof survey/);
+    await pressControl('radio', 'Training');
+    await pressButton(/^Risk assessment/);
+    await pressControl('radio', /^Roof survey/);
 
     await app.swipe('start-flight');
 
@@ -75,7 +72,7 @@ describe('starting', () => {
     });
 
     await app.swipe('start-flight');
-    await pressByLabel('Start anyway');
+    await pressButton('Start anyway');
 
     expect(readFlights(app)).toMatchObject([
       { acknowledgedWarnings: ['weather_no_go', 'checklist_incomplete'] },
@@ -86,7 +83,7 @@ describe('starting', () => {
     const app = await renderBriefing({ isChecklistComplete: false });
 
     await app.swipe('start-flight');
-    await pressByLabel('Cancel');
+    await pressButton('Cancel');
 
     expect(readFlights(app)).toEqual([]);
   });
@@ -96,7 +93,7 @@ describe('starting', () => {
 
     await app.swipe('start-flight');
     await app.swipe('start-flight');
-    await pressByLabel('Start anyway');
+    await pressButton('Start anyway');
 
     expect(readFlights(app)).toHaveLength(1);
   });
@@ -138,8 +135,8 @@ describe('starting', () => {
     const app = await renderBriefing();
     await app.swipe('start-flight');
     const [{ checklistRunIds }] = readFlights(app);
-    await pressByLabel('Discard flight');
-    await pressByLabel('Discard');
+    await pressButton('Discard flight');
+    await pressButton('Discard');
     await app.advanceClock(MINUTE_MS);
 
     await app.swipe('start-flight');
@@ -157,8 +154,8 @@ describe('closing', () => {
     await app.advanceClock(10 * MINUTE_MS);
 
     fireEvent.changeText(screen.getByLabelText('Remarks'), 'Two cracked panels');
-    await pressByLabel('Increase: Batteries used');
-    await pressByLabel('Save flight');
+    await pressButton('Increase: Batteries used');
+    await pressButton('Save flight');
 
     expect(readFlights(app)).toMatchObject([
       { status: 'completed', durationMin: 27, remarks: 'Two cracked panels', batteries: 2 },
@@ -172,7 +169,7 @@ describe('closing', () => {
     await userEvent.paste(screen.getByLabelText('Remarks'), 'Two cracked panels');
 
     await app.restart({ route: { name: 'Flight' } });
-    await pressByLabel('Finish logging this flight');
+    await pressButton('Finish logging this flight');
 
     expect(screen.getByLabelText('Remarks')).toHaveDisplayValue('Two cracked panels');
   });
@@ -181,7 +178,7 @@ describe('closing', () => {
     const app = await renderBriefing();
     await performFlight(app, 5 * HOUR_MS);
 
-    await pressByLabel('Save flight');
+    await pressButton('Save flight');
 
     expect(screen.getAllByText('Confirm the landing time or change it.')[0]).toBeOnTheScreen();
     expect(readFlights(app)).toMatchObject([{ status: 'in_progress' }]);
@@ -192,9 +189,9 @@ describe('closing', () => {
     await performFlight(app, 5 * HOUR_MS);
     app.device.pickedWallClockMs = Date.parse('2027-02-16T10:11:00Z');
 
-    await pressByLabel(/^Landing, time/);
-    await pressByLabel('Done');
-    await pressByLabel('Save flight');
+    await pressButton(/^Landing, time/);
+    await pressButton('Done');
+    await pressButton('Save flight');
 
     expect(readFlights(app)).toMatchObject([{ status: 'completed', durationMin: 30 }]);
   });
@@ -209,11 +206,11 @@ describe('closing', () => {
 
   it('offers the application report after an agro flight', async () => {
     const app = await renderBriefing();
-    await pressByLabel('Agro');
+    await pressControl('radio', 'Agro');
     await performFlight(app, 27 * MINUTE_MS);
 
-    await pressByLabel('Save flight');
-    await pressByLabel('Write report');
+    await pressButton('Save flight');
+    await pressButton('Write report');
 
     expect(app.getRouteName()).toBe('AgroReport');
   });

@@ -33,10 +33,10 @@ export const closingStrings = defineStrings('flightClosing', {
     placeName: 'Nombre del lugar',
     remarksPlaceholder: 'Qué has hecho y cualquier incidencia',
     saveFlight: 'Guardar vuelo',
-    saved: 'Vuelo guardado',
+    saved: 'Vuelo guardado en tu diario',
     agroTitle: '¿Crear el informe de aplicación?',
     agroMessage:
-      'Anota las parcelas y las dosis de este vuelo para el agricultor. También puedes hacerlo más tarde desde el vuelo.',
+      'Anota las parcelas y las dosis de este vuelo para el agricultor. También puedes hacerlo más tarde desde el diario.',
     agroConfirm: 'Crear informe',
     agroLater: 'Más tarde',
   },

@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { buildDrone, buildFlight, buildWeatherSnapshot } from '../../../test/builders';
 import { buildForecastSource } from '../../../test/forecast-builders';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton, pressControl } from '../../../test/user-actions';
 import { droneCollection } from '../drones/drone.schema';
 import { flightCollection } from '../flights/flight.schema';
 import { DEFAULT_SETTINGS, settingsValue } from '../settings/settings.schema';
@@ -20,17 +21,13 @@ function renderWithDrone(route, { hours, settings, flight, modes } = {}) {
   });
 }
 
-async function pressByLabel(label) {
-  await userEvent.press(await screen.findByLabelText(label));
-}
-
 describe('Flight weather', () => {
   const route = { name: 'Weather' };
 
   it('explains which limits an hour exceeds', async () => {
     await renderWithDrone(route, { hours: { 15: { gustKmh: 35.6, precipMm: 0.8 } } });
 
-    await pressByLabel(/^15:00, No-go/);
+    await pressButton(/^15:00, No-go/);
 
     expect(screen.getByText('Gusts and rain are over your Mini 4 Pro’s limits.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Gusts, 46 km/h, limit 38')).toBeOnTheScreen();
@@ -39,9 +36,9 @@ describe('Flight weather', () => {
   it('judges the hours again for another height', async () => {
     await renderWithDrone(route, { hours: { 12: { windKmh: 28 } } });
 
-    await pressByLabel('Flight height: 60 m');
-    await pressByLabel('120 m');
-    await pressByLabel('Done');
+    await pressButton('Flight height: 60 m');
+    await pressControl('radio', '120 m');
+    await pressButton('Done');
 
     expect(await screen.findByLabelText(/^12:00, No-go, Wind 40 km\/h/)).toBeOnTheScreen();
   });
@@ -49,9 +46,26 @@ describe('Flight weather', () => {
   it('says "Kp not checked" on a day beyond the Kp forecast', async () => {
     await renderWithDrone(route);
 
-    await pressByLabel('Sunday 21 February 2027');
+    await pressControl('radio', 'Sunday 21 February 2027');
 
     expect(screen.getByText('Kp not checked')).toBeOnTheScreen();
+  });
+
+  it('starts a later day at dawn', async () => {
+    await renderWithDrone(route);
+
+    await pressControl('radio', 'Wednesday 17 February 2027');
+
+    expect(screen.getAllByLabelText(/^\d\d:00,/)[0]).toHaveAccessibleName(/^08:00/);
+  });
+
+  it('shows the hours before sunrise on request', async () => {
+    await renderWithDrone(route);
+    await pressControl('radio', 'Wednesday 17 February 2027');
+
+    await pressButton('Show the hours before sunrise');
+
+    expect(screen.getByLabelText(/^00:00, Go, Night/)).toBeOnTheScreen();
   });
 
   it('limits the current hour to Caution if the Kp request fails', async () => {
@@ -74,7 +88,7 @@ describe('Flight weather', () => {
   it('links the credit to Open-Meteo', async () => {
     const app = await renderWithDrone(route);
 
-    await pressByLabel('Weather data by Open-Meteo.com');
+    await pressControl('link', 'Weather data by Open-Meteo.com');
 
     expect(app.device.openedUrls).toEqual(['https://open-meteo.com/']);
   });
@@ -94,7 +108,7 @@ describe('Flight weather', () => {
     const app = await renderWithDrone(route, { modes: { weather: 'failing' } });
     await app.setMode('weather', 'normal');
 
-    await pressByLabel('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByLabelText(/^09:00, Go/)).toBeOnTheScreen();
   });
@@ -149,7 +163,7 @@ describe('Before tab', () => {
   it('leads a pilot without a drone to the drone form', async () => {
     const app = await renderApp();
 
-    await pressByLabel('Add drone');
+    await pressButton('Add drone');
 
     expect(app.getRouteName()).toBe('DroneForm');
   });
@@ -159,7 +173,7 @@ describe('Before tab', () => {
       flight: buildFlight({ weatherSnapshot: buildWeatherSnapshot() }),
     });
 
-    await pressByLabel('Solar plant, Cobeña, Yesterday 16:20 · 27 min');
+    await pressButton('Solar plant, Cobeña, Yesterday 16:20 · 27 min');
 
     expect(await screen.findByLabelText('Wind at 60 m: 14 km/h')).toBeOnTheScreen();
   });
@@ -172,7 +186,7 @@ describe('Before tab', () => {
   ])('opens the tool %s', async (label, expectedRouteName) => {
     const app = await renderWithDrone(route);
 
-    await pressByLabel(label);
+    await pressButton(label);
 
     expect(app.getRouteName()).toBe(expectedRouteName);
   });

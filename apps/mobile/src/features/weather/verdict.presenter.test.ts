@@ -49,7 +49,11 @@ describe('summarizeOutlook', () => {
   it.each([
     [{ 13: { gustKmh: 25 } }, 'Good until 13:00'],
     [{}, 'Good until sunset at 18:52'],
-    [{ 9: { gustKmh: 40, precipMm: 1 } }, 'Gusts and rain. Good from 10:00'],
+    [{ 9: { gustKmh: 40, precipMm: 1 } }, 'Gusts and rain over the limit. Good from 10:00'],
+    [
+      { 9: { gustKmh: 25, cloudPct: 95 } },
+      'Heavy cloud. Gusts close to the limit. Good from 10:00',
+    ],
     [{ 9: { kp: null }, 10: { kp: null } }, 'Kp not checked'],
     [{ 9: { visKm: null } }, 'No data for visibility'],
   ])('summarizes %j', (hourOverrides, expectedText) => {

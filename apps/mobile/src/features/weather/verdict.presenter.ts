@@ -90,6 +90,18 @@ export function explainHour(
   return sentences.join(' ');
 }
 
+function summarizeCauses(assessment: HourAssessment, t: Translator): string {
+  const causes = listCauses(assessment);
+  const getName = (cause: Cause): string => t(`cause.${cause}`);
+  const phrases = causes.filter((cause) => !isDroneLimitCause(cause)).map(getName);
+  const limitNames = causes.filter(isDroneLimitCause).map(getName);
+  if (limitNames.length > 0) {
+    const key = assessment.verdict === 'no_go' ? 'cause.overLimit' : 'cause.nearLimit';
+    phrases.push(t(key, { causes: joinList(limitNames, t) }));
+  }
+  return phrases.map(capitalizeText).join('. ');
+}
+
 function summarizeGoOutlook(outlook: Outlook, formatter: Formatter, t: Translator): string {
   if (isDarkNow(outlook)) return t('goodButDark');
   const upcomingHours = listUpcomingHours(outlook);
@@ -110,8 +122,7 @@ export function summarizeOutlook(outlook: Outlook, formatter: Formatter): string
   if (current.verdict === 'go') return summarizeGoOutlook(outlook, formatter, t);
   if (current.verdict === 'unknown') return describeUnknown(current, outlook.limits !== null, t);
 
-  const causeNames = listCauses(current).map((cause) => t(`cause.${cause}`));
-  const causes = capitalizeText(joinList(causeNames, t));
+  const causes = summarizeCauses(current, t);
   const nextGoHour = listUpcomingHours(outlook).find(
     ({ verdict, hour }) => verdict === 'go' && !hour.isNight,
   );

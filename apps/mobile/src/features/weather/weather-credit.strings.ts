@@ -10,7 +10,7 @@ export const weatherCreditStrings = defineStrings('weatherCredit', {
       'Weather data by Open-Meteo.com (https://open-meteo.com/), licensed under CC BY 4.0 (https://creativecommons.org/licenses/by/4.0/).',
   },
   es: {
-    provider: 'Datos meteorológicos de Open-Meteo.com',
+    provider: 'Datos de Open-Meteo.com',
     licence: 'CC BY 4.0',
     modification: 'Viento ajustado a la altura de vuelo. Kp de NOAA SWPC.',
     printedCredit:

@@ -5,6 +5,7 @@ import { useSaveAction } from '../../../components/useSaveAction';
 import { useStrings } from '../../../i18n/useLocale';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useDependencies } from '../../../platform/useDependencies';
+import { useScreenAwake } from '../../../platform/useScreenAwake';
 import { useDatabase, useRecord } from '../../../storage/useDatabase';
 import { droneCollection } from '../../drones/drone.schema';
 import type { Flight } from '../../flights/flight.schema';
@@ -17,7 +18,6 @@ import { useZoneCheck } from '../../zones/useZoneCheck';
 import { endFlight } from '../flight-mode.service';
 import { flightModeStrings } from '../flight-mode.strings';
 import { useLateStartData } from '../useLateStartData';
-import { useScreenAwake } from '../useScreenAwake';
 import { DiscardFlightButton } from './DiscardFlightButton';
 import { FlightTimer } from './FlightTimer';
 import { StartWeatherCard } from './StartWeatherCard';
@@ -60,7 +60,7 @@ export function InProgressView({ flight }: { flight: Flight }): ReactNode {
       actions={
         <>
           <Badge
-            icon="circle-medium"
+            icon="record"
             label={t(isAirborne ? 'inProgress' : 'landed')}
             tone={isAirborne ? 'success' : 'warning'}
           />

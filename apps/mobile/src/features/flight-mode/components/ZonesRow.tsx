@@ -15,12 +15,13 @@ export function ZonesRow({ snapshot, isLoading }: ZonesRowProps): ReactNode {
   const t = useStrings(flightModeStrings);
   const navigation = useAppNavigation();
   const { text, tone } = summarizeZones(snapshot, useFormatter());
+  const isPending = isLoading && !snapshot;
   return (
     <ListRow
       icon="map-marker-radius"
-      tone={tone}
+      tone={isPending ? 'neutral' : tone}
       title={t('zones')}
-      subtitle={isLoading && !snapshot ? t('zonesLoading') : text}
+      subtitle={isPending ? t('zonesLoading') : text}
       onPress={() => navigation.navigate('Zones')}
     />
   );

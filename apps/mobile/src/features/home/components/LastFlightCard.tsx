@@ -6,7 +6,7 @@ import { useFormatter, useStrings } from '../../../i18n/useLocale';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useNow } from '../../../platform/useNow';
 import type { Flight } from '../../flights/flight.schema';
-import { useCompletedFlights } from '../../flights/flights.store';
+import { useLastFlight } from '../../flights/flights.store';
 import { flightStrings } from '../../flights/flights.strings';
 import { OperationTile } from '../../flights/OperationTile';
 import { FlightOutlineTile } from '../../log-import/FlightOutlineTile';
@@ -37,7 +37,7 @@ function LastFlightRow({ flight }: { flight: Flight }): ReactNode {
 export function LastFlightCard(): ReactNode {
   const t = useStrings(homeStrings);
   const navigation = useAppNavigation();
-  const [flight] = useCompletedFlights();
+  const flight = useLastFlight();
   return (
     <Card gap="none" style={styles.card}>
       <Text role="heading" variant="caption" color="tertiary" style={styles.heading}>

@@ -43,7 +43,12 @@ export function ForecastDays({ outlook, droneName }: ForecastDaysProps): ReactNo
       <DayChips outlook={outlook} selectedDate={day.date} onSelect={setSelectedDate} />
       <WindCard outlook={outlook} day={day} />
       <KpNotice day={day} timeZone={timeZone} />
-      <HourTable hours={day.hours} timeZone={timeZone} onSelectHour={setSelectedHourMs} />
+      <HourTable
+        hours={day.hours}
+        timeZone={timeZone}
+        isToday={day === days[0]}
+        onSelectHour={setSelectedHourMs}
+      />
       <Text variant="label" color="tertiary" align="center">
         {describeUpdate(outlook, formatter)} · {t('siteTime')}
         {'\n'}

@@ -8,6 +8,7 @@ import { describeHourForScreenReader } from '../outlook.presenter';
 import type { HourAssessment } from '../verdict.rules';
 import { weatherStrings } from '../weather.strings';
 import { getAlertColor } from './CheckStat';
+import { CompactVerdictBadge } from './CompactVerdictBadge';
 import { type HourTableLayout, TABLE_PADDING, VALUE_COLUMNS } from './hour-table-layout';
 
 interface HourRowProps {
@@ -84,7 +85,7 @@ export function HourRow({ assessment, timeZone, layout, onPress }: HourRowProps)
       style={styles.row}
     >
       {hour.isNight && <View style={styles.nightFill} />}
-      {layout.isWrapped ? (
+      {layout.variant === 'wrapped' ? (
         <Stack gap="xs">
           <Row justify="space-between">
             <Row>{timeAndTemperature}</Row>
@@ -99,7 +100,11 @@ export function HourRow({ assessment, timeZone, layout, onPress }: HourRowProps)
           <View style={{ width: layout.timeWidth }}>{timeAndTemperature}</View>
           <ValueCells assessment={assessment} />
           <Row justify="flex-end" style={{ width: layout.verdictWidth }}>
-            <VerdictBadge verdict={verdict} />
+            {layout.variant === 'compact' ? (
+              <CompactVerdictBadge verdict={verdict} />
+            ) : (
+              <VerdictBadge verdict={verdict} />
+            )}
           </Row>
         </Row>
       )}

@@ -36,11 +36,14 @@ export function HourSheet({ assessment, timeZone, droneName, onClose }: HourShee
   const formatter = useFormatter();
   const { hour, startMs, checks } = assessment;
 
+  // The explanation names the factors that have no value.
   const alerts = [
     ...listChecksWithVerdict(assessment, 'no_go'),
     ...listChecksWithVerdict(assessment, 'caution'),
   ].filter((check) => check.value !== null);
-  const otherFactors = STANDARD_FACTORS.filter((factor) => !alerts.includes(checks[factor]));
+  const otherFactors = STANDARD_FACTORS.filter(
+    (factor) => checks[factor].value !== null && !alerts.includes(checks[factor]),
+  );
   const groups = [
     {
       title: t('withinLimits'),

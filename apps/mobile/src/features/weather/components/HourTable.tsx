@@ -1,5 +1,14 @@
-import { Card, Row, spacing, Text } from '@hoverbook/ui';
-import { memo, type ReactNode } from 'react';
+import {
+  Card,
+  Divider,
+  Icon,
+  MIN_TOUCH_TARGET,
+  Pressable,
+  Row,
+  spacing,
+  Text,
+} from '@hoverbook/ui';
+import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
 import { formatMeasurement } from '../measurement.presenter';
@@ -11,6 +20,8 @@ import { HourRow } from './HourRow';
 interface HourTableProps {
   hours: readonly HourAssessment[];
   timeZone: string;
+  /** Today's table always starts with the current hour. Other days start at dawn. */
+  isToday: boolean;
   onSelectHour: (startMs: number) => void;
 }
 
@@ -18,11 +29,18 @@ interface HourTableProps {
 export const HourTable = memo(function HourTable({
   hours,
   timeZone,
+  isToday,
   onSelectHour,
 }: HourTableProps): ReactNode {
   const t = useStrings(weatherStrings);
   const formatter = useFormatter();
   const layout = useHourTableLayout();
+  const [areEarlyHoursShown, setAreEarlyHoursShown] = useState(false);
+  const dawnIndex = Math.max(
+    0,
+    hours.findIndex(({ hour }) => !hour.isNight),
+  );
+  const firstShownIndex = isToday || areEarlyHoursShown ? 0 : dawnIndex;
   const headerMargins = { marginLeft: layout.timeWidth, marginRight: layout.verdictWidth };
 
   return (
@@ -31,7 +49,7 @@ export const HourTable = memo(function HourTable({
         aria-hidden
         gap="none"
         align="flex-start"
-        style={[styles.header, !layout.isWrapped && headerMargins]}
+        style={[styles.header, layout.variant !== 'wrapped' && headerMargins]}
       >
         {VALUE_COLUMNS.map(({ factor, minWidth }) => (
           <View key={factor} style={{ flex: minWidth }}>
@@ -43,7 +61,22 @@ export const HourTable = memo(function HourTable({
           </View>
         ))}
       </Row>
-      {hours.map((assessment) => (
+      {firstShownIndex > 0 && (
+        <>
+          <Divider />
+          <Pressable
+            aria-label={t('showEarlyHours')}
+            onPress={() => setAreEarlyHoursShown(true)}
+            style={styles.expander}
+          >
+            <Text variant="caption" weight="semibold" color="brand">
+              {t('showEarlyHours')}
+            </Text>
+            <Icon name="chevron-down" size={18} color="brand" />
+          </Pressable>
+        </>
+      )}
+      {hours.slice(firstShownIndex).map((assessment) => (
         <HourRow
           key={assessment.startMs}
           assessment={assessment}
@@ -58,5 +91,14 @@ export const HourTable = memo(function HourTable({
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
+  expander: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: TABLE_PADDING,
+    borderRadius: 0,
+  },
   header: { paddingHorizontal: TABLE_PADDING, paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

@@ -18,11 +18,12 @@ export const TABLE_PADDING = spacing.md;
 const VALUES_MIN_WIDTH = VALUE_COLUMNS.reduce((total, { minWidth }) => total + minWidth, 0);
 const TIME_WIDTH = 42;
 /** The widest verdict badge and the gap before it. */
-const VERDICT_WIDTH_BY_LANGUAGE: Record<Language, number> = { en: 86, es: 106 };
+const VERDICT_WIDTH_BY_LANGUAGE: Record<Language, number> = { en: 96, es: 112 };
+const COMPACT_VERDICT_WIDTH = 78;
 
 export interface HourTableLayout {
-  /** The values move to a second line, below the time and the verdict. */
-  isWrapped: boolean;
+  /** `compact` has a narrower badge. `wrapped` puts the values on a second line. */
+  variant: 'regular' | 'compact' | 'wrapped';
   timeWidth: number;
   verdictWidth: number;
 }
@@ -31,7 +32,12 @@ export function useHourTableLayout(): HourTableLayout {
   const { width, fontScale } = useWindowDimensions();
   const scale = Math.max(1, fontScale);
   const timeWidth = TIME_WIDTH * scale;
-  const verdictWidth = VERDICT_WIDTH_BY_LANGUAGE[useLanguage()] * scale;
-  const valuesWidth = width - 2 * (spacing.gutter + TABLE_PADDING) - timeWidth - verdictWidth;
-  return { isWrapped: valuesWidth < VALUES_MIN_WIDTH * scale, timeWidth, verdictWidth };
+  const spareWidth =
+    width - 2 * (spacing.gutter + TABLE_PADDING) - timeWidth - VALUES_MIN_WIDTH * scale;
+
+  const regularWidth = VERDICT_WIDTH_BY_LANGUAGE[useLanguage()] * scale;
+  if (spareWidth >= regularWidth)
+    return { variant: 'regular', timeWidth, verdictWidth: regularWidth };
+  const verdictWidth = COMPACT_VERDICT_WIDTH * scale;
+  return { variant: spareWidth >= verdictWidth ? 'compact' : 'wrapped', timeWidth, verdictWidth };
 }
