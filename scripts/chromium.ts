@@ -7,6 +7,8 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const LAUNCH_ARGUMENTS = [
   '--disable-background-networking',
   '--disable-component-update',
+  // Without a GPU, software compositing is faster than an emulated one. WebGL still works.
+  '--disable-gpu-compositing',
   '--disable-quic',
   '--disable-sync',
   '--no-first-run',

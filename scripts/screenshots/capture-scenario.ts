@@ -1,5 +1,5 @@
 import path from 'node:path';
-import type { Browser, Page, ViewportSize } from 'playwright-core';
+import type { BrowserContext, Page, ViewportSize } from 'playwright-core';
 import { TEST_NOW } from '../../apps/mobile/test/builders';
 import {
   callAutomation,
@@ -12,7 +12,7 @@ import type { Scenario } from './scenario';
 import { PHONE_SIZE, type Variant } from './variants';
 
 export interface CaptureOptions {
-  browser: Browser;
+  context: BrowserContext;
   previewUrl: string;
   variants: readonly Variant[];
   deviceScaleFactor: number;
@@ -53,6 +53,7 @@ async function runScenario(
   { previewUrl, variants }: CaptureOptions,
 ): Promise<Capture[]> {
   const driver = createPreviewDriver(page);
+  await page.setViewportSize(getViewport(scenario, PHONE_SIZE));
   await loadPreview(page, previewUrl);
   await page.addStyleTag({ content: HIDE_ERROR_OVERLAY_STYLE });
   if (scenario.route) await driver.navigate(scenario.route);
@@ -82,14 +83,7 @@ export async function captureScenario(
   outputDirectory: string,
   options: CaptureOptions,
 ): Promise<Capture[]> {
-  const context = await options.browser.newContext({
-    viewport: getViewport(scenario, PHONE_SIZE),
-    deviceScaleFactor: options.deviceScaleFactor,
-    locale: 'en-GB',
-    timezoneId: 'Europe/Madrid',
-    reducedMotion: 'reduce',
-  });
-  const page = await createPreviewPage(context, {
+  const page = await createPreviewPage(options.context, options.previewUrl, {
     nowMs: Date.parse(TEST_NOW),
     modes: scenario.modes ?? {},
     sampleNames: listSampleNames(scenario),
@@ -107,6 +101,6 @@ export async function captureScenario(
       .catch(() => undefined);
     throw error;
   } finally {
-    await context.close();
+    await page.close();
   }
 }

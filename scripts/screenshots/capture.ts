@@ -2,9 +2,11 @@ import { readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
+import type { Page } from 'playwright-core';
 import { launchChromium } from '../chromium';
 import { type Capture, type CaptureOptions, captureScenario } from './capture-scenario';
 import { writeContactSheets } from './contact-sheet';
+import { createPreviewContext } from './preview-page';
 import { startPreviewServer } from './preview-server';
 import type { Scenario } from './scenario';
 import { ALL_VARIANTS, QUICK_VARIANTS } from './variants';
@@ -41,6 +43,7 @@ async function findFeatures(filters: readonly string[]): Promise<Feature[]> {
 async function captureFeature(
   { name, scenarios }: Feature,
   options: CaptureOptions,
+  sheetPage: Page,
 ): Promise<void> {
   const overviewCaptures: Capture[] = [];
   for (const scenario of scenarios) {
@@ -49,7 +52,7 @@ async function captureFeature(
     console.log(`${name}/${scenario.name}`);
     try {
       const captures = await captureScenario(scenario, outputDirectory, options);
-      await writeContactSheets(options.browser, captures, outputDirectory);
+      await writeContactSheets(sheetPage, captures, outputDirectory);
       overviewCaptures.push(...captures.slice(0, 1), ...captures.slice(-1));
     } catch (error) {
       console.log(`  FAILED: ${String(error)}`);
@@ -57,7 +60,7 @@ async function captureFeature(
     }
   }
   if (overviewCaptures.length === 0) return;
-  await writeContactSheets(options.browser, overviewCaptures, path.join(OUTPUT_DIRECTORY, name));
+  await writeContactSheets(sheetPage, overviewCaptures, path.join(OUTPUT_DIRECTORY, name));
 }
 
 /** Usage: capture.ts [--quick] [--scale N] [FILTER...]. PREVIEW_URL selects a running server. */
@@ -72,13 +75,11 @@ async function captureScreenshots(): Promise<void> {
     : await startPreviewServer();
   const browser = await launchChromium();
   try {
+    const context = await createPreviewContext(browser, Number(values.scale));
+    const sheetPage = await context.newPage();
+    const variants = values.quick ? QUICK_VARIANTS : ALL_VARIANTS;
     for (const feature of features) {
-      await captureFeature(feature, {
-        browser,
-        previewUrl: server.baseUrl,
-        variants: values.quick ? QUICK_VARIANTS : ALL_VARIANTS,
-        deviceScaleFactor: Number(values.scale),
-      });
+      await captureFeature(feature, { context, previewUrl: server.baseUrl, variants }, sheetPage);
     }
   } finally {
     await browser.close();

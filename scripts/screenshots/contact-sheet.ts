@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import type { Browser } from 'playwright-core';
+import type { Page } from 'playwright-core';
 import type { Capture } from './capture-scenario';
 
 const SHEET_STYLE = `
@@ -18,29 +18,27 @@ function renderFigure({ caption, filePath, width }: Capture): string {
 }
 
 async function writeContactSheet(
-  browser: Browser,
+  page: Page,
   captures: readonly Capture[],
   outputPath: string,
 ): Promise<void> {
   const columns = `grid-template-columns: repeat(${Math.min(captures.length, MAX_COLUMN_COUNT)}, max-content)`;
-  const page = await browser.newPage();
   await page.setContent(
     `<style>${SHEET_STYLE}</style><main style="${columns}">${captures.map(renderFigure).join('')}</main>`,
   );
   await page.locator('main').screenshot({ path: outputPath });
-  await page.close();
 }
 
 /** Writes `captures` side by side to `basePath`.png, and continues in `basePath`.2.png. */
 export async function writeContactSheets(
-  browser: Browser,
+  page: Page,
   captures: readonly Capture[],
   basePath: string,
 ): Promise<void> {
   for (let start = 0; start < captures.length; start += CAPTURES_PER_SHEET) {
     const suffix = start === 0 ? '' : `.${start / CAPTURES_PER_SHEET + 1}`;
     await writeContactSheet(
-      browser,
+      page,
       captures.slice(start, start + CAPTURES_PER_SHEET),
       `${basePath}${suffix}.png`,
     );

@@ -1,5 +1,6 @@
+import { clickButton } from './page-actions';
 import type { Scenario } from './scenario';
 
 export const scenarios: Scenario[] = [
-  { name: 'open', steps: (page) => page.getByRole('button', { name: 'Sample data' }).click() },
+  { name: 'open', steps: (page) => clickButton(page, 'Sample data') },
 ];

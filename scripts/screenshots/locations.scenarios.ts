@@ -1,12 +1,8 @@
-import type { Page } from 'playwright-core';
+import { clickButton } from './page-actions';
 import type { Scenario } from './scenario';
 
 const route = { name: 'LocationPicker' } as const;
 const sampleData = ['loadLocationsSample'];
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
 
 function createSearchScenario(
   name: string,
@@ -29,7 +25,7 @@ export const scenarios: Scenario[] = [
     name: 'map',
     route,
     async steps(page, preview) {
-      await pressButton(page, 'Choose on map');
+      await clickButton(page, 'Choose on map');
       await page.getByRole('dialog').getByRole('img').waitFor();
       await preview.longPressMap({ lat: 40.562, lon: -3.522 });
     },
@@ -41,12 +37,18 @@ export const scenarios: Scenario[] = [
   createSearchScenario('towns-loading', 'Toledo', { modes: { assets: 'slow' } }),
   createSearchScenario('towns-error', 'Toledo', { modes: { assets: 'failing' } }),
   { name: 'long-name', route, sampleData: ['loadLongSiteNameSample'] },
-  { name: 'save-site', route, steps: (page) => pressButton(page, 'Save site') },
+  { name: 'save-site', route, steps: (page) => clickButton(page, 'Save site') },
   {
     name: 'site-actions',
     route,
     sampleData,
-    steps: (page) => pressButton(page, 'Actions for Castle'),
+    steps: (page) => clickButton(page, 'Actions for Castle'),
+  },
+  {
+    name: 'form-sheet',
+    route: { name: 'FlightForm' },
+    sampleData: true,
+    steps: (page) => clickButton(page, /^Location/),
   },
   { name: 'notice-denied', sampleData: true, modes: { gps: 'denied' } },
   { name: 'notice-locating', sampleData: true, modes: { gps: 'slow' } },

@@ -1,6 +1,7 @@
-import type { BrowserContext, Page } from 'playwright-core';
+import type { Browser, BrowserContext, Page } from 'playwright-core';
 import type { Automation, AutomationSetup } from '../../apps/mobile/dev/web/automation-protocol';
 import type { PreviewDriver } from './scenario';
+import { PHONE_SIZE } from './variants';
 
 /** A development server bundles on the first request. */
 const LOAD_TIMEOUT_MS = 300_000;
@@ -57,17 +58,39 @@ export function waitForPageFailure(page: Page, previewUrl: string): Promise<neve
   });
 }
 
-export async function createPreviewPage(
-  context: BrowserContext,
-  setup: AutomationSetup,
-): Promise<Page> {
+export async function createPreviewContext(
+  browser: Browser,
+  deviceScaleFactor: number,
+): Promise<BrowserContext> {
+  const context = await browser.newContext({
+    viewport: PHONE_SIZE,
+    deviceScaleFactor,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Madrid',
+    reducedMotion: 'reduce',
+  });
   context.setDefaultTimeout(STEP_TIMEOUT_MS);
   // An unconnected socket keeps a development server from reloading the page after an edit.
   await context.routeWebSocket(/.*/, () => undefined);
-  await context.addInitScript((automationSetup) => {
+  return context;
+}
+
+/** Opens a tab with empty storage, which costs far less than a new context. */
+export async function createPreviewPage(
+  context: BrowserContext,
+  previewUrl: string,
+  setup: AutomationSetup,
+): Promise<Page> {
+  const page = await context.newPage();
+  const session = await context.newCDPSession(page);
+  await session.send('Storage.clearDataForOrigin', {
+    origin: new URL(previewUrl).origin,
+    storageTypes: 'local_storage,cache_storage',
+  });
+  await page.addInitScript((automationSetup) => {
     window.automationSetup = automationSetup;
   }, setup);
-  return context.newPage();
+  return page;
 }
 
 export async function loadPreview(page: Page, previewUrl: string): Promise<void> {

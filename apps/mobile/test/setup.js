@@ -13,6 +13,9 @@ jest.doMock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
+// The preset's randomUUID returns undefined.
+jest.doMock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
 // The compiled build reads the DevMenu native module at import.
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
 

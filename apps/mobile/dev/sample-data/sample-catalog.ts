@@ -6,7 +6,9 @@ import type { SampleLoader } from './sample-context';
 const DEFAULT_LOADER_NAMES = [
   'loadLogbookSample',
   'loadLocationsSample',
+  'loadChecklistsSample',
   'loadRiskSample',
+  'loadAgroSample',
   'loadLogImportSample',
 ];
 

@@ -1,27 +1,33 @@
 import type { TownRow } from '@hoverbook/core/reference-asset';
 import { type ColorScheme, fontFamilies } from '@hoverbook/ui';
-import type { GeoJSONSource, Map as MapLibreMap, StyleSpecification } from 'maplibre-gl';
+import type {
+  ExpressionSpecification,
+  GeoJSONSource,
+  Map as MapLibreMap,
+  StyleSpecification,
+} from 'maplibre-gl';
 import { webAssetLoader } from './web-files';
 
 const PALETTE_BY_SCHEME = {
   light: {
-    ground: '#EBEFE8',
-    minorLine: '#F1F4EF',
-    majorLine: '#FAFBF9',
+    ground: '#EDF0EA',
+    cell: '#DFE9D8',
+    line: '#F7F9F5',
     town: '#DFE3DC',
     label: '#667064',
   },
   dark: {
     ground: '#14171C',
-    minorLine: '#181C22',
-    majorLine: '#20252D',
+    cell: '#18211D',
+    line: '#1D2229',
     town: '#1F242C',
     label: '#8791A0',
   },
 };
-const GRID_SIZE_PX = 256;
+const GRID_SIZE_PX = 512;
 const GRID_CELL_PX = 64;
-const MAX_TOWN_COUNT = 24;
+const MAX_TOWN_COUNT = 16;
+const TOWN_SIZE: ExpressionSpecification = ['^', ['get', 'population'], 0.22];
 
 let townRowsPromise: Promise<TownRow[]> | undefined;
 
@@ -40,7 +46,16 @@ export function createGroundStyle(scheme: ColorScheme): StyleSpecification {
         source: 'towns',
         paint: {
           'circle-color': palette.town,
-          'circle-radius': ['*', 2.4, ['^', ['get', 'population'], 0.22]],
+          'circle-opacity': 0.8,
+          'circle-radius': [
+            'interpolate',
+            ['exponential', 2],
+            ['zoom'],
+            8,
+            ['*', 1.4, TOWN_SIZE],
+            14,
+            ['*', 24, TOWN_SIZE],
+          ],
         },
       },
       {
@@ -62,13 +77,20 @@ export function createGroundStyle(scheme: ColorScheme): StyleSpecification {
 export function addGroundGrid(map: MapLibreMap, scheme: ColorScheme): void {
   const context = new OffscreenCanvas(GRID_SIZE_PX, GRID_SIZE_PX).getContext('2d');
   if (!context) return;
-  const { minorLine, majorLine } = PALETTE_BY_SCHEME[scheme];
-  for (let offset = GRID_SIZE_PX - GRID_CELL_PX; offset >= 0; offset -= GRID_CELL_PX) {
-    context.fillStyle = offset === 0 ? majorLine : minorLine;
-    context.fillRect(offset, 0, 3, GRID_SIZE_PX);
-    context.fillRect(0, offset, GRID_SIZE_PX, 3);
+  const { cell, line } = PALETTE_BY_SCHEME[scheme];
+  for (let x = 0; x < GRID_SIZE_PX; x += GRID_CELL_PX) {
+    for (let y = 0; y < GRID_SIZE_PX; y += GRID_CELL_PX) {
+      // A pseudorandom tint per cell makes panning visible where there is no town.
+      context.globalAlpha = Math.abs((Math.sin(x * 12.9 + y * 78.2) * 437) % 1) ** 3;
+      context.fillStyle = cell;
+      context.fillRect(x, y, GRID_CELL_PX, GRID_CELL_PX);
+      context.globalAlpha = 1;
+      context.fillStyle = line;
+      context.fillRect(x, y, GRID_CELL_PX, 1);
+      context.fillRect(x, y, 1, GRID_CELL_PX);
+    }
   }
-  map.addImage('grid', context.getImageData(0, 0, GRID_SIZE_PX, GRID_SIZE_PX), { pixelRatio: 2 });
+  map.addImage('grid', context.getImageData(0, 0, GRID_SIZE_PX, GRID_SIZE_PX), { pixelRatio: 1.5 });
   map.addLayer(
     { id: 'grid', type: 'background', paint: { 'background-pattern': 'grid' } },
     'town-discs',

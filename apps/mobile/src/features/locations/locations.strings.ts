@@ -70,7 +70,7 @@ export const locationStrings = defineStrings('locations', {
     'showing.default': 'De momento se muestra {{name}}.',
     approximate: 'Tu posición puede tener un error de {{accuracy}}. Marca dónde vas a volar.',
     useGps: 'Usar mi ubicación',
-    gpsHint: 'La posición GPS de tu teléfono',
+    gpsHint: 'El GPS de tu teléfono',
     gpsAllow: 'Permite el acceso a la ubicación para usar el GPS',
     gpsBlocked: 'Activa el acceso a la ubicación en Ajustes',
     gpsFailed:

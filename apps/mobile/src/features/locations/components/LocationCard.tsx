@@ -13,6 +13,7 @@ import { savedSiteCollection } from '../saved-site.schema';
 import { SiteNameSheet } from './SiteNameSheet';
 
 const MAP_ZOOM = 10.5;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface LocationCardProps {
   location: NamedLocation;
@@ -43,7 +44,7 @@ export function LocationCard({ location, source }: LocationCardProps): ReactNode
         <Stack gap="xxs">
           <Text variant="heading">{name}</Text>
           <Text variant="caption" color="tertiary">
-            {`${t(`source.${source}`)} · ${formatCoordinates(center)}`}
+            {`${t(`source.${source}`)} · ${formatCoordinates(center).replace(' ', NO_BREAK_SPACE)}`}
           </Text>
         </Stack>
         {!isSaved && (

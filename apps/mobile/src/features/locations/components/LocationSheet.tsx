@@ -27,7 +27,7 @@ export function LocationSheet({ title, value, onSelect, onClose }: LocationSheet
   const { getNowMs } = useDependencies();
   const { coordinates } = useCurrentLocation();
   const { permission, requestFix } = useGpsPosition({ isTracking: false });
-  const fixRequest = useMutation({ mutationFn: requestFix, networkMode: 'always', gcTime: 0 });
+  const fixRequest = useMutation({ mutationFn: requestFix });
   const findPlaceName = usePlaceNameFinder();
   const [query, setQuery] = useState('');
 

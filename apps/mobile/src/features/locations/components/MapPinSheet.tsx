@@ -8,7 +8,7 @@ import { createPinMarker } from '../location-markers';
 import { locationStrings } from '../locations.strings';
 import { usePlaceName } from '../usePlaceName';
 
-const INITIAL_ZOOM = 12;
+const INITIAL_ZOOM = 11;
 
 interface MapPinSheetProps {
   initialPoint: Coordinates;

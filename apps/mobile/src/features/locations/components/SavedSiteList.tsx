@@ -12,6 +12,7 @@ import {
 } from '@hoverbook/ui';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { UnreadableRecordsNotice } from '../../../components/UnreadableRecordsNotice';
 import { useSaveAction } from '../../../components/useSaveAction';
 import { commonStrings } from '../../../i18n/common.strings';
 import { useStrings } from '../../../i18n/useLocale';
@@ -53,6 +54,7 @@ export function SavedSiteList({ origin, onSelect }: SavedSiteListProps): ReactNo
   return (
     <>
       <SectionHeader title={t('savedSites')} />
+      <UnreadableRecordsNotice collections={[savedSiteCollection]} />
       <ListCard>
         {sites.length === 0 && (
           <ListRow
