@@ -29,11 +29,11 @@ export function toIsoInstant(instant: Instant): string {
 
 interface ZoneCache {
   format: Intl.DateTimeFormat;
-  offsetMsByPeriodIndex: Map<number, number>;
+  offsetMsByEpochMs: Map<number, number>;
 }
 
-/** Shorter than the interval between any two offset transitions of one zone. */
-const OFFSET_CACHE_PERIOD_MS = 14 * DAY_MS;
+/** About 11 days: shorter than the interval between any two offset transitions of one zone. */
+const OFFSET_CACHE_PERIOD_MS = 2 ** 14 * MINUTE_MS;
 const cacheByTimeZone = new Map<string, ZoneCache>();
 
 function getZoneCache(timeZone: string): ZoneCache {
@@ -48,7 +48,7 @@ function getZoneCache(timeZone: string): ZoneCache {
       hour: 'numeric',
       minute: 'numeric',
     });
-    cache = { format, offsetMsByPeriodIndex: new Map() };
+    cache = { format, offsetMsByEpochMs: new Map() };
     cacheByTimeZone.set(timeZone, cache);
   }
   return cache;
@@ -68,26 +68,29 @@ function readOffsetMs(format: Intl.DateTimeFormat, epochMs: number): number {
   return wallClockMs - Math.floor(epochMs / MINUTE_MS) * MINUTE_MS;
 }
 
-function getPeriodStartOffsetMs(cache: ZoneCache, periodIndex: number): number {
-  let offsetMs = cache.offsetMsByPeriodIndex.get(periodIndex);
+function getCachedOffsetMs(cache: ZoneCache, epochMs: number): number {
+  let offsetMs = cache.offsetMsByEpochMs.get(epochMs);
   if (offsetMs === undefined) {
-    offsetMs = readOffsetMs(cache.format, periodIndex * OFFSET_CACHE_PERIOD_MS);
-    cache.offsetMsByPeriodIndex.set(periodIndex, offsetMs);
+    offsetMs = readOffsetMs(cache.format, epochMs);
+    cache.offsetMsByEpochMs.set(epochMs, offsetMs);
   }
   return offsetMs;
 }
 
 /**
- * Returns the UTC offset of the IANA `timeZone` at `instant`. Intl is slow on Hermes, so it is
- * called per instant only in a period that contains a transition.
+ * Returns the UTC offset of the IANA `timeZone` at `instant`. Intl is slow on Hermes, so only the
+ * bounds of the enclosing period are read. The period is halved while it contains a transition.
  */
 export function getUtcOffsetMs(instant: Instant, timeZone: string): number {
   const epochMs = toEpochMs(instant);
   const cache = getZoneCache(timeZone);
-  const periodIndex = Math.floor(epochMs / OFFSET_CACHE_PERIOD_MS);
-  const startOffsetMs = getPeriodStartOffsetMs(cache, periodIndex);
-  const hasTransition = startOffsetMs !== getPeriodStartOffsetMs(cache, periodIndex + 1);
-  return hasTransition ? readOffsetMs(cache.format, epochMs) : startOffsetMs;
+  for (let periodMs = OFFSET_CACHE_PERIOD_MS; ; periodMs /= 2) {
+    const startMs = Math.floor(epochMs / periodMs) * periodMs;
+    const offsetMs = getCachedOffsetMs(cache, startMs);
+    if (periodMs === MINUTE_MS || offsetMs === getCachedOffsetMs(cache, startMs + periodMs)) {
+      return offsetMs;
+    }
+  }
 }
 
 /** Returns a timestamp whose UTC fields are the wall-clock fields of `instant` in `timeZone`. */

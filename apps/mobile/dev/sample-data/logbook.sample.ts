@@ -10,6 +10,7 @@ import {
   type Drone,
   droneCollection,
 } from '../../src/features/drones/drone.schema';
+import { flightPhotoCollection } from '../../src/features/flights/flight-photo.schema';
 import { createFlightContent } from '../../src/features/flights/flight.rules';
 import { flightCollection } from '../../src/features/flights/flight.schema';
 import type { WeatherSnapshot } from '../../src/features/flights/snapshot.schema';
@@ -186,4 +187,14 @@ export function loadLongNamesSample({ database }: SampleContext): void {
 export function loadUnreadableFlightSample({ database, dependencies }: SampleContext): void {
   dependencies.storage.records.set('flights/sample-flight-damaged', '{"id":"sample-fli');
   database.getCollection(flightCollection).reload();
+}
+
+export function loadAbsentPhotoSample({ database }: SampleContext): void {
+  database.getCollection(flightPhotoCollection).save({
+    id: 'sample-photo-absent',
+    flightId: 'sample-flight-0',
+    localUri: 'photos/absent.jpg',
+    remoteUrl: null,
+    takenAt: toIsoInstant(0),
+  });
 }

@@ -62,6 +62,15 @@ export function listCompletedFlights(flights: readonly Flight[]): Flight[] {
   return flights.filter((flight) => flight.status === 'completed').sort(compareNewestFirst);
 }
 
+export function findLastFlight(flights: readonly Flight[]): Flight | undefined {
+  let lastFlight: Flight | undefined;
+  for (const flight of flights) {
+    if (flight.status !== 'completed') continue;
+    if (!lastFlight || compareNewestFirst(flight, lastFlight) < 0) lastFlight = flight;
+  }
+  return lastFlight;
+}
+
 export function filterByDateRange(flights: readonly Flight[], range: DateRange): Flight[] {
   const { fromDate, toDate } = range;
   // A site date is within one day of the UTC date, so most flights need no zone conversion.

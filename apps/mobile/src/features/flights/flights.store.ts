@@ -3,6 +3,7 @@ import { useRecords } from '../../storage/useDatabase';
 import { type FlightPhoto, flightPhotoCollection } from './flight-photo.schema';
 import {
   calculateTotalsByDrone,
+  findLastFlight,
   findRunningFlight,
   type FlightTotals,
   listCompletedFlights,
@@ -21,6 +22,11 @@ function getCompletedFlights(flights: readonly Flight[]): readonly Flight[] {
 /** Returns the completed flights, newest first. */
 export function useCompletedFlights(): readonly Flight[] {
   return getCompletedFlights(useRecords(flightCollection));
+}
+
+export function useLastFlight(): Flight | undefined {
+  const flights = useRecords(flightCollection);
+  return useMemo(() => findLastFlight(flights), [flights]);
 }
 
 export function useRunningFlight(): Flight | undefined {

@@ -7,6 +7,7 @@ import { commonStrings } from '../../i18n/common.strings';
 import { useStrings } from '../../i18n/useLocale';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useSession } from '../auth/useSession';
+import { BackupFileRow } from '../backup-file/BackupFileRow';
 import { CloudBackupRow } from '../cloud-backup/CloudBackupRow';
 import { RECORD_COLLECTIONS } from '../record-catalog/record-collections';
 import { usePilotProfile } from '../settings/settings.store';
@@ -43,6 +44,7 @@ export function MoreScreen(): ReactNode {
           title={t('agroReports')}
           onPress={() => navigate('AgroReports')}
         />
+        <BackupFileRow />
         <CloudBackupRow />
       </ListCard>
 

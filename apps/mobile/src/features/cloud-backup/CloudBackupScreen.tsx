@@ -1,0 +1,36 @@
+import { EmptyState } from '@hoverbook/ui';
+import type { ReactNode } from 'react';
+import { Screen } from '../../components/Screen';
+import { useStrings } from '../../i18n/useLocale';
+import type { ScreenProps } from '../../navigation/routes';
+import { useSession } from '../auth/useSession';
+import { cloudBackupStrings } from './cloud-backup.strings';
+import { APPEARANCE_BY_STATUS } from './components/status-appearance';
+import { StudentBackupView } from './components/StudentBackupView';
+import { useBackupOverview } from './useBackupOverview';
+
+export function CloudBackupScreen({ navigation }: ScreenProps<'CloudBackup'>): ReactNode {
+  const t = useStrings(cloudBackupStrings);
+  const session = useSession();
+  const overview = useBackupOverview();
+  const openSignIn = (): void => navigation.popTo('Tabs', { screen: 'Campus' });
+
+  if (session && overview.status !== 'otherAccount') {
+    return <StudentBackupView session={session} overview={overview} onSignIn={openSignIn} />;
+  }
+  return (
+    <Screen title={t('title')}>
+      <EmptyState
+        icon={APPEARANCE_BY_STATUS[overview.status].icon}
+        title={t(`status.${overview.status}`)}
+        message={t(session ? 'otherAccountMessage' : 'signedOutMessage')}
+        action={{ label: t('saveBackupFile'), onPress: () => navigation.navigate('BackupFile') }}
+        secondaryAction={
+          session
+            ? { label: t('deleteLocalData'), onPress: () => navigation.navigate('DeleteLocalData') }
+            : { label: t('goToCampus'), onPress: openSignIn }
+        }
+      />
+    </Screen>
+  );
+}
