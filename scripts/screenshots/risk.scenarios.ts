@@ -1,5 +1,5 @@
-import type { Page } from 'playwright-core';
 import type { AppRoute } from '../../apps/mobile/dev/open-route';
+import { clickControl } from './page-actions';
 import type { Scenario } from './scenario';
 
 type Step = NonNullable<Scenario['steps']>;
@@ -23,20 +23,20 @@ function createScenario(name: string, route: AppRoute, ...steps: Step[]): Scenar
   };
 }
 
-function clickControl(
+function createClickStep(
   name: string | RegExp,
-  role: Parameters<Page['getByRole']>[0] = 'button',
+  role: 'button' | 'radio' | 'checkbox' = 'button',
 ): Step {
-  return (page) => page.getByRole(role, { name, exact: true }).last().click();
+  return (page) => clickControl(page, role, name);
 }
 
-function scrollToOffset(offsetPx: number): Step {
+function createScrollStep(offsetPx: number): Step {
   return (_page, preview) => preview.scrollTo(offsetPx);
 }
 
-function advanceWizard(stepCount: number): Step[] {
+function createContinueSteps(stepCount: number): Step[] {
   return Array.from({ length: stepCount }, () =>
-    clickControl(/^(Continue|See result|See summary)$/),
+    createClickStep(/^(Continue|See result|See summary)$/),
   );
 }
 
@@ -57,83 +57,94 @@ export const scenarios: Scenario[] = [
   { name: 'saved-attach-empty', route: createRoute('AttachAssessment', 'matrix-solar') },
   createScenario('saved-matrices', MATRIX_LIST),
   createScenario('saved-soras', SORA_LIST),
-  createScenario('saved-actions', MATRIX_DETAIL, clickControl('More actions')),
+  createScenario('saved-actions', MATRIX_DETAIL, createClickStep('More actions')),
   createScenario(
     'saved-rename',
     MATRIX_DETAIL,
-    clickControl('More actions'),
-    clickControl(/^Rename/),
+    createClickStep('More actions'),
+    createClickStep(/^Rename/),
   ),
   createScenario(
     'saved-archive',
     MATRIX_DETAIL,
-    clickControl('More actions'),
-    clickControl('Delete'),
+    createClickStep('More actions'),
+    createClickStep('Delete'),
   ),
   createScenario('saved-attach', createRoute('AttachAssessment', 'matrix-solar')),
-  createScenario('saved-picker', FLIGHT_DETAIL, clickControl(/^Attach an assessment/)),
+  createScenario('saved-picker', FLIGHT_DETAIL, createClickStep(/^Attach an assessment/)),
 
   createScenario('matrix-new', NEW_MATRIX),
-  createScenario('matrix-errors', NEW_MATRIX, clickControl('Save assessment')),
+  createScenario('matrix-errors', NEW_MATRIX, createClickStep('Save assessment')),
   createScenario(
     'matrix-common-hazards',
     createRoute('CommonHazards', 'matrix-training'),
-    clickControl(/^Uninvolved people/, 'checkbox'),
+    createClickStep(/^Uninvolved people/, 'checkbox'),
   ),
   createScenario('matrix-editor', MATRIX_EDITOR),
-  createScenario('matrix-editor-end', MATRIX_EDITOR, scrollToOffset(END_OFFSET_PX)),
-  createScenario('matrix-hazard', MATRIX_EDITOR, clickControl(/^Uninvolved people/)),
+  createScenario('matrix-editor-end', MATRIX_EDITOR, createScrollStep(END_OFFSET_PX)),
+  createScenario('matrix-hazard', MATRIX_EDITOR, createClickStep(/^Uninvolved people/)),
   createScenario(
     'matrix-hazard-errors',
     NEW_MATRIX,
-    clickControl(/^Your own hazard/),
-    clickControl('Save hazard'),
+    createClickStep(/^Your own hazard/),
+    createClickStep('Save hazard'),
   ),
   createScenario('matrix-detail', MATRIX_DETAIL),
   createScenario(
     'matrix-detail-filtered',
     MATRIX_DETAIL,
-    clickControl(/^Improbable, Minor/, 'radio'),
-    scrollToOffset(END_OFFSET_PX),
+    createClickStep(/^Improbable, Minor/, 'radio'),
+    createScrollStep(END_OFFSET_PX),
   ),
   createScenario(
     'matrix-detail-intolerable',
     createRoute('RiskAssessmentDetail', 'matrix-intolerable'),
   ),
 
-  createScenario('wizard-1-blocked', createRoute('SoraWizard', 'new'), ...advanceWizard(1)),
-  createScenario('wizard-2', WIZARD, ...advanceWizard(1)),
-  createScenario('wizard-2-result', WIZARD, ...advanceWizard(1), scrollToOffset(END_OFFSET_PX)),
+  createScenario('wizard-1-blocked', createRoute('SoraWizard', 'new'), ...createContinueSteps(1)),
+  createScenario('wizard-2', WIZARD, ...createContinueSteps(1)),
+  createScenario(
+    'wizard-2-result',
+    WIZARD,
+    ...createContinueSteps(1),
+    createScrollStep(END_OFFSET_PX),
+  ),
   createScenario(
     'wizard-3-conflict',
     WIZARD,
-    ...advanceWizard(2),
-    clickControl(/^Most are indoors/, 'radio'),
-    clickControl(/^About 99 % fewer/, 'radio'),
-    scrollToOffset(250),
+    ...createContinueSteps(2),
+    createClickStep(/^Most are indoors/, 'radio'),
+    createClickStep(/^About 99 % fewer/, 'radio'),
+    createScrollStep(250),
   ),
-  createScenario('wizard-4', WIZARD, ...advanceWizard(3)),
-  createScenario('wizard-5', WIZARD, ...advanceWizard(4)),
-  createScenario('wizard-5-result', WIZARD, ...advanceWizard(4), scrollToOffset(END_OFFSET_PX)),
-  createScenario('wizard-6', WIZARD, ...advanceWizard(5)),
+  createScenario('wizard-2-measurements', WIZARD, ...createContinueSteps(1), createScrollStep(600)),
+  createScenario('wizard-4', WIZARD, ...createContinueSteps(3)),
+  createScenario('wizard-5', WIZARD, ...createContinueSteps(4)),
+  createScenario(
+    'wizard-5-result',
+    WIZARD,
+    ...createContinueSteps(4),
+    createScrollStep(END_OFFSET_PX),
+  ),
+  createScenario('wizard-6', WIZARD, ...createContinueSteps(5)),
   createScenario(
     'wizard-6-claim',
     CERTIFIED_WIZARD,
-    ...advanceWizard(5),
-    clickControl('Yes, I claim ARC-b', 'radio'),
+    ...createContinueSteps(5),
+    createClickStep('Yes, I claim ARC-b', 'radio'),
   ),
-  createScenario('wizard-7', WIZARD, ...advanceWizard(6)),
+  createScenario('wizard-7', WIZARD, ...createContinueSteps(6)),
   createScenario(
     'wizard-7-objectives',
     WIZARD,
-    ...advanceWizard(6),
-    clickControl(/^Safety objectives/),
+    ...createContinueSteps(6),
+    createClickStep(/^Safety objectives/),
   ),
-  createScenario('wizard-7-outside', CERTIFIED_WIZARD, ...advanceWizard(6)),
+  createScenario('wizard-7-outside', CERTIFIED_WIZARD, ...createContinueSteps(6)),
   createScenario('wizard-8', DRAFT_WIZARD),
-  createScenario('wizard-8-end', DRAFT_WIZARD, scrollToOffset(END_OFFSET_PX)),
+  createScenario('wizard-8-end', DRAFT_WIZARD, createScrollStep(END_OFFSET_PX)),
 
   createScenario('sora-detail', SORA_DETAIL),
-  createScenario('sora-detail-objectives', SORA_DETAIL, scrollToOffset(750)),
+  createScenario('sora-detail-objectives', SORA_DETAIL, createScrollStep(750)),
   createScenario('sora-detail-outside', createRoute('RiskAssessmentDetail', 'sora-certified')),
 ];

@@ -75,7 +75,7 @@ export const riskStrings = defineStrings('risk', {
     riskAssessment: 'Evaluación de riesgos',
     'kind.matrix': 'Matriz de riesgos',
     'kind.sora': 'SORA',
-    'create.matrix': 'Nueva matriz de riesgos',
+    'create.matrix': 'Nueva matriz',
     'create.sora': 'Nuevo SORA',
     'emptyTitle.matrix': 'Aún no hay matrices de riesgos',
     'emptyTitle.sora': 'Aún no hay ningún SORA',

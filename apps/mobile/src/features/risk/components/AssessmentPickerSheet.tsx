@@ -30,15 +30,7 @@ export function AssessmentPickerSheet({
   const { createId } = useDependencies();
   const collection = useCollection(riskAssessmentCollection);
   const createdIdRef = useRef<string | null>(null);
-
-  const assessmentOptions = useAssessments()
-    .filter(({ id, archived }) => !archived || id === selectedId)
-    .map((assessment): Option<string | null> => ({
-      value: assessment.id,
-      label: assessment.name,
-      description: summarizeAssessment(assessment, language),
-      icon: ICON_BY_KIND[assessment.kind],
-    }));
+  const assessments = useAssessments();
 
   useEffect(
     () =>
@@ -57,9 +49,19 @@ export function AssessmentPickerSheet({
     navigation.navigate(EDITOR_ROUTE_BY_KIND[kind], { assessmentId });
   }
 
+  if (!isOpen) return null;
+  const assessmentOptions = assessments
+    .filter(({ id, archived }) => !archived || id === selectedId)
+    .map((assessment): Option<string | null> => ({
+      value: assessment.id,
+      label: assessment.name,
+      description: summarizeAssessment(assessment, language),
+      icon: ICON_BY_KIND[assessment.kind],
+    }));
+
   return (
     <OptionsSheet
-      isOpen={isOpen}
+      isOpen
       onClose={onClose}
       title={t('riskAssessment')}
       options={[

@@ -62,7 +62,7 @@ function buildResidualGrid(hazards: Hazard[], t: MatrixTranslator): GridBlock {
         const rating = { likelihood, severity };
         const band = getRiskBand(rating);
         return {
-          text: `${calculateRiskScore(rating)} ${t(`band.${band}`)}`,
+          text: `${t(`band.${band}`)} ${calculateRiskScore(rating)}`,
           tone: TONE_BY_BAND[band],
           marker: listHazardNumbers(hazards, rating).join(' '),
         };

@@ -9,6 +9,7 @@ export const soraResultStrings = defineStrings('soraResults', {
       'It tells you what you have to show. You still need the aviation authority’s operational authorisation before you fly.',
     certifiedCategory:
       'A final GRC of {{grc}} is above 7, so there is no SAIL. Add mitigations, use a smaller drone or fly over fewer people. Otherwise it’s a certified-category operation.',
+    noSail: 'No SAIL',
     derivation: 'How the result is derived',
     answers: 'Answers',
     cautions: 'Points to check',
@@ -50,7 +51,7 @@ export const soraResultStrings = defineStrings('soraResults', {
     'aec.10': 'Below 500 ft in uncontrolled airspace over a rural area',
     'aec.11': 'Above FL600',
     'aec.12': 'Atypical or segregated airspace',
-    'reduction.none': 'No reduction is claimed.',
+    'reduction.none': 'No reduction applies.',
     'reduction.vlos': 'One class lower, because the drone always stays in sight.',
     'reduction.operator_claim':
       'The operator’s claim under Annex C. It holds only if the authority accepts the evidence.',
@@ -92,6 +93,7 @@ export const soraResultStrings = defineStrings('soraResults', {
       'Indica lo que tienes que demostrar. Antes de volar sigues necesitando la autorización operacional de la autoridad aeronáutica.',
     certifiedCategory:
       'Un GRC final de {{grc}} supera 7, así que no hay SAIL. Añade mitigaciones, usa un dron más pequeño o sobrevuela a menos personas. Si no, la operación es de categoría certificada.',
+    noSail: 'Sin SAIL',
     derivation: 'Cómo se obtiene el resultado',
     answers: 'Respuestas',
     cautions: 'Puntos que revisar',

@@ -1,6 +1,5 @@
 import type { Block, PdfDocument } from '../../../export/document';
 import type { Formatter } from '../../../i18n/formatter';
-import { UNKNOWN_VALUE } from '../../../i18n/quantity-formatter';
 import { createTranslator } from '../../../i18n/strings';
 import { buildProvenanceBlock, type DocumentContext } from '../assessment-provenance';
 import type { SoraAssessment } from '../risk-assessment.schema';
@@ -20,7 +19,7 @@ export function buildSoraOverviewBlocks(evaluation: SoraEvaluation, formatter: F
     .map(({ label, value }) => ({ label, value }));
   const sailFigure = {
     label: t('result'),
-    value: `SAIL ${evaluation.sail ?? UNKNOWN_VALUE}`,
+    value: evaluation.sail ? `SAIL ${evaluation.sail}` : t('noSail'),
     tone: scopeFailure ? 'danger' : 'brand',
   } as const;
 

@@ -18,24 +18,26 @@ export function HazardRow({ hazard, onPress }: HazardRowProps): ReactNode {
   const residualRating = getRating(hazard, 'residual');
   const label = describeHazard(hazard, t);
   const content = (
-    <Row style={styles.row}>
-      <Stack gap="xxs" fill>
-        <Text variant="rowTitle">{hazard.text}</Text>
-        <Text variant="caption" color="tertiary">
-          {hazard.mitigation || t('noMitigation')}
-        </Text>
-        <Row gap="xs" wrap style={styles.ratings}>
-          <RatingBadge rating={hazard} />
-          {!isSameRating(hazard, residualRating) && (
-            <Row gap="xs">
-              <Icon name="arrow-right" size={16} color="tertiary" />
-              <RatingBadge rating={residualRating} />
-            </Row>
-          )}
-        </Row>
-      </Stack>
-      {onPress && <Icon name="chevron-right" color="tertiary" />}
-    </Row>
+    <Stack gap="sm" style={styles.row}>
+      <Row>
+        <Stack gap="xxs" fill>
+          <Text variant="rowTitle">{hazard.text}</Text>
+          <Text variant="caption" color="tertiary">
+            {hazard.mitigation || t('noMitigation')}
+          </Text>
+        </Stack>
+        {onPress && <Icon name="chevron-right" color="tertiary" />}
+      </Row>
+      <Row gap="xs" wrap>
+        <RatingBadge rating={hazard} />
+        {!isSameRating(hazard, residualRating) && (
+          <Row gap="xs">
+            <Icon name="arrow-right" size={16} color="tertiary" />
+            <RatingBadge rating={residualRating} />
+          </Row>
+        )}
+      </Row>
+    </Stack>
   );
   return onPress ? (
     <Pressable aria-label={label} onPress={onPress}>
@@ -50,5 +52,4 @@ export function HazardRow({ hazard, onPress }: HazardRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  ratings: { paddingTop: spacing.xs },
 });

@@ -34,12 +34,18 @@ export function RatingField({ stage, value, error, onChange }: RatingFieldProps)
       </Stack>
       <RiskGrid label={title} selectedRating={value} onSelect={onChange} />
       {value && (
-        <Row>
-          <Text variant="callout" weight="semibold" fill>
-            {describeLevels(value, t)}
-          </Text>
-          <RatingBadge rating={value} />
-        </Row>
+        <Stack gap="xxs">
+          <Row>
+            <Text variant="callout" weight="semibold" fill>
+              {describeLevels(value, t)}
+            </Text>
+            <RatingBadge rating={value} />
+          </Row>
+          <Text
+            variant="caption"
+            color="tertiary"
+          >{`${t(`likelihoodMeaning.${value.likelihood}`)} ${t(`severityMeaning.${value.severity}`)}`}</Text>
+        </Stack>
       )}
     </Card>
   );

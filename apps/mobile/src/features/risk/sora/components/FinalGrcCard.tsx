@@ -1,9 +1,10 @@
 import { DetailRow, ListCard } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../../i18n/useLocale';
+import { useFormatter, useStrings } from '../../../../i18n/useLocale';
 import type { SoraEvaluation } from '../sora.rules';
 import { soraQuestionStrings } from '../sora-question.strings';
 import { soraResultStrings } from '../sora-result.strings';
+import { describeResult } from '../sora-results.presenter';
 import { soraWizardStrings } from '../sora-wizard.strings';
 import { ResultCard } from './ResultCard';
 
@@ -13,9 +14,16 @@ export function FinalGrcCard({ evaluation }: { evaluation: SoraEvaluation }): Re
   const tQuestion = useStrings(soraQuestionStrings);
   const tResult = useStrings(soraResultStrings);
   const { intrinsicGrc, finalGrc } = evaluation;
-  if (!intrinsicGrc || !finalGrc) return null;
+  const intrinsicResult = describeResult('intrinsicGrc', evaluation, useFormatter());
+  if (!intrinsicGrc || !intrinsicResult || !finalGrc) return null;
+
+  const { value, reason } = intrinsicResult;
   return (
-    <ResultCard name="finalGrc" evaluation={evaluation}>
+    <ResultCard
+      name="finalGrc"
+      evaluation={evaluation}
+      caption={t('startingPoint', { value, reason })}
+    >
       <ListCard>
         <DetailRow label={tResult('intrinsicGrc')} value={String(intrinsicGrc.grc)} />
         {finalGrc.credits.map(({ mitigation, points }) => (

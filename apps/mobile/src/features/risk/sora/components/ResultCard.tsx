@@ -7,12 +7,14 @@ import { describeResult, type ResultName } from '../sora-results.presenter';
 interface ResultCardProps {
   name: ResultName;
   evaluation: SoraEvaluation;
+  /** Replaces the reason, where `children` already states it. */
+  caption?: string;
   /** Illustrates the derivation. */
   children?: ReactNode;
 }
 
 /** One derived class and its reason. Renders nothing until the answers determine the class. */
-export function ResultCard({ name, evaluation, children }: ResultCardProps): ReactNode {
+export function ResultCard({ name, evaluation, caption, children }: ResultCardProps): ReactNode {
   const result = describeResult(name, evaluation, useFormatter());
   if (!result) return null;
   return (
@@ -25,7 +27,7 @@ export function ResultCard({ name, evaluation, children }: ResultCardProps): Rea
           {result.value}
         </Text>
         <Text variant="callout" color="secondary">
-          {result.reason}
+          {caption ?? result.reason}
         </Text>
       </Stack>
       {children}

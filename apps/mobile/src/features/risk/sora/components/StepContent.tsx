@@ -1,4 +1,4 @@
-import { Callout, SectionHeader, Stack, Text, TextField } from '@hoverbook/ui';
+import { Button, Callout, SectionHeader, Stack, Text, TextField } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { useFormatter, useStrings } from '../../../../i18n/useLocale';
 import { riskStrings } from '../../risk.strings';
@@ -33,7 +33,9 @@ function ContainmentQuestions({ wizard }: { wizard: SoraWizard }): ReactNode {
 
 export function StepContent({ wizard }: { wizard: SoraWizard }): ReactNode {
   const t = useStrings(riskStrings);
+  const tWizard = useStrings(soraWizardStrings);
   const { step, evaluation, visibleIssues } = wizard;
+  const isResultStep = step === 'final_grc' || step === 'sail';
 
   if (step === 'summary') {
     return (
@@ -59,6 +61,13 @@ export function StepContent({ wizard }: { wizard: SoraWizard }): ReactNode {
       {step === 'intrinsic_grc' && <DroneSuggestions onSelect={wizard.changeValues} />}
       <StepQuestions wizard={wizard} />
       <StepResult step={step} evaluation={evaluation} />
+      {isResultStep && evaluation.outcome === 'certified_category' && (
+        <Button
+          variant="tint"
+          label={tWizard('reviewMitigations')}
+          onPress={() => wizard.goToStep('mitigations')}
+        />
+      )}
       <CautionCallouts step={step} evaluation={evaluation} />
       <TermLinks step={step} />
     </>

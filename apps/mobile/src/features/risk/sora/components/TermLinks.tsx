@@ -1,4 +1,4 @@
-import { Chip, Row } from '@hoverbook/ui';
+import { Chip, ChipRow, Field } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../../../i18n/useLocale';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
@@ -12,17 +12,19 @@ export function TermLinks({ step }: { step: SoraStep }): ReactNode {
   const tTerm = useStrings(soraTermStrings);
   const navigation = useAppNavigation();
   return (
-    <Row wrap>
-      {TERM_IDS_BY_STEP[step].map((termId) => (
-        <Chip
-          key={termId}
-          role="link"
-          icon="book-open-variant"
-          label={tTerm(termId)}
-          aria-label={t('openTerm', { term: tTerm(termId) })}
-          onPress={() => navigation.navigate('GlossaryTerm', { termId })}
-        />
-      ))}
-    </Row>
+    <Field label={t('terms')}>
+      <ChipRow>
+        {TERM_IDS_BY_STEP[step].map((termId) => (
+          <Chip
+            key={termId}
+            role="link"
+            icon="book-open-variant"
+            label={tTerm(termId)}
+            aria-label={t('openTerm', { term: tTerm(termId) })}
+            onPress={() => navigation.navigate('GlossaryTerm', { termId })}
+          />
+        ))}
+      </ChipRow>
+    </Field>
   );
 }
