@@ -21,7 +21,8 @@ const DEFAULT_FIELD_COLUMN_COUNT = 3;
 const GRID_TITLE_WIDTH_PX = 137;
 const GRID_ROW_PADDING_PX = 16;
 const PHOTO_COLUMN_COUNT = 2;
-const PHOTO_HEIGHT_PX = 230;
+/** A 4:3 photo fills the frame. Other formats are fitted inside it, never cropped. */
+const PHOTO_HEIGHT_PX = 262;
 const TRACK_SIZE_PX = 132;
 const SIGNATURE_HEIGHT_PX = 44;
 

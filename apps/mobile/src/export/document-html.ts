@@ -18,8 +18,8 @@ interface RenderOptions {
   fonts: DocumentFonts;
 }
 
-/** The wordmark and the page number take the rest of the width. */
-const HEADER_AND_FOOTER_TEXT_WIDTH_PX = BODY_WIDTH_PX - 130;
+const WORDMARK_WIDTH_PX = 140;
+const PAGE_DETAILS_WIDTH_PX = 96;
 
 const WORDMARK = renderHtml`
   <div class="wordmark">
@@ -44,7 +44,7 @@ function renderRunningTitle(text: string): Html {
   const [firstLine = '', ...otherLines] = wrapStyledText(
     text,
     'caption',
-    HEADER_AND_FOOTER_TEXT_WIDTH_PX,
+    BODY_WIDTH_PX - WORDMARK_WIDTH_PX,
   );
   return layoutLine(otherLines.length > 0 ? `${firstLine}…` : firstLine, 'caption').html;
 }
@@ -60,7 +60,7 @@ export function renderDocument(
   const runningTitle = renderRunningTitle(fullTitle);
   const creationLine = layoutLine(t('createdOn', { date: creationDate }), 'footnote');
   const disclaimer = listHtml(
-    layoutText(tCommon('disclaimerFull'), 'footnote', HEADER_AND_FOOTER_TEXT_WIDTH_PX),
+    layoutText(tCommon('disclaimerFull'), 'footnote', BODY_WIDTH_PX - PAGE_DETAILS_WIDTH_PX),
   );
 
   const flows = [layoutTitle(document), ...document.blocks.map(layoutBlock)];

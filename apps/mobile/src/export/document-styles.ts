@@ -22,8 +22,9 @@ export interface DocumentFonts {
 const colors = COLORS_BY_SCHEME.light;
 const STATUS_TONES: Tone[] = ['brand', 'success', 'warning', 'danger'];
 
+/** With `swap`, a page that prints before the font is decoded has fallback text and not blanks. */
 function renderFontFace(base64: string, weight: number): Html {
-  return renderHtml`@font-face { font-family: Inter; font-weight: ${weight}; src: url(data:font/ttf;base64,${base64}); }`;
+  return renderHtml`@font-face { font-family: Inter; font-weight: ${weight}; font-display: swap; src: url(data:font/ttf;base64,${base64}); }`;
 }
 
 const TEXT_RULES = listTextStyles().map(
@@ -83,7 +84,7 @@ const LAYOUT_RULES = renderHtml`
   .middle, .grid > div { justify-content: center; }
   .tile { padding: ${TILE_PADDING_PX}px; border-radius: 10px; }
   .callout { padding: ${BLOCK_GAP_PX}px ${TILE_PADDING_PX}px; }
-  .badge { display: block; padding: 0 ${CELL_PADDING_PX}px; border-radius: 4px; }
+  .badge { display: block; width: max-content; padding: 0 ${CELL_PADDING_PX}px; border-radius: 4px; }
 
   .row { border-top: 1px solid ${colors.divider}; }
   .row > div { padding: ${CELL_PADDING_PX}px; }

@@ -23,7 +23,10 @@ function escapeCharacter(character: string): string {
 function serializeValue(value: HtmlValue): string {
   if (typeof value === 'string') return value.replace(UNSAFE_CHARACTER_PATTERN, escapeCharacter);
   if (typeof value === 'number') return String(value);
-  return 'markup' in value ? value.markup : value.map(serializeValue).join('');
+  if ('markup' in value) return value.markup;
+  let markup = '';
+  for (const item of value) markup += serializeValue(item);
+  return markup;
 }
 
 /** A template tag that escapes each interpolated string for text and quoted attributes. */

@@ -1,4 +1,6 @@
-import type { StyledCell, SummaryRow, TableBlock, TableCell, TableRow } from './document';
+import { memoizeByArgument } from '@hoverbook/core/memoize';
+import type { Tone } from '@hoverbook/ui/tokens';
+import type { SummaryRow, TableBlock, TableCell, TableRow } from './document';
 import { renderHtml } from './html';
 import { BLOCK_GAP_PX, BODY_WIDTH_PX, CELL_PADDING_PX } from './page-metrics';
 import type { Box, Flow } from './paginator';
@@ -8,6 +10,7 @@ import {
   layoutText,
   stackBoxes,
   sumHeightsPx,
+  type TextStyleName,
   wrapStyledText,
 } from './text-layout';
 
@@ -38,16 +41,28 @@ function getTextWidthPx(columnWidthPx: number): number {
   return columnWidthPx - 2 * CELL_PADDING_PX;
 }
 
-function layoutCellText({ text, tone, isBold }: StyledCell, widthPx: number): Box[] {
-  if (!tone) return layoutText(text, isBold ? 'strongCell' : 'cell', widthPx);
+function layoutBadge(text: string, tone: Tone, widthPx: number): Box[] {
   return wrapStyledText(text, 'columnTitle', widthPx - BADGE_PADDING_PX).map((line) =>
     layoutLine(renderHtml`<span class="badge columnTitle ${tone}">${line}</span>`, 'cell'),
   );
 }
 
-function layoutCell(cell: TableCell, widthPx: number): Box[] {
-  if (typeof cell === 'string') return layoutText(cell, 'cell', widthPx);
-  return [...layoutCellText(cell, widthPx), ...layoutText(cell.caption ?? '', 'caption', widthPx)];
+/** Lays out each distinct text once, because a long table repeats most texts of a column. */
+function createCellLayout({ widthPx }: ColumnFrame): (cell: TableCell) => Box[] {
+  const textWidthPx = getTextWidthPx(widthPx);
+  const createTextLayout = (style: TextStyleName): ((text: string) => Box[]) =>
+    memoizeByArgument((text) => layoutText(text, style, textWidthPx));
+  const layoutPlainText = createTextLayout('cell');
+  const layoutBoldText = createTextLayout('strongCell');
+  const layoutCaption = createTextLayout('caption');
+
+  return (cell) => {
+    if (typeof cell === 'string') return layoutPlainText(cell);
+    const { text, caption = '', isBold, tone } = cell;
+    const layoutCellText = isBold ? layoutBoldText : layoutPlainText;
+    const lines = tone ? layoutBadge(text, tone, textWidthPx) : layoutCellText(text);
+    return lines.concat(layoutCaption(caption));
+  };
 }
 
 function layoutCells(
@@ -93,11 +108,14 @@ function layoutSummaryRows(rows: readonly SummaryRow[], frames: readonly ColumnF
 export function layoutTable(table: TableBlock): Flow {
   const { columns, rows, noteColumnIndex = 0, summaryRows = [], getPageSummaryRows } = table;
   const frames = calculateColumnFrames(table);
+  const cellLayouts = frames.map(createCellLayout);
   const noteIndentPx = sumWidthsPx(frames.slice(0, noteColumnIndex));
 
   function layoutRow({ cells, note }: TableRow, rowIndex: number): Box[] {
-    const parts = layoutCells(frames, 'row', (columnIndex, widthPx) =>
-      layoutCell(cells[columnIndex] ?? '', widthPx),
+    const parts = layoutCells(
+      frames,
+      'row',
+      (columnIndex) => cellLayouts[columnIndex]?.(cells[columnIndex] ?? '') ?? [],
     );
     if (note) parts.push(...layoutNote(note, noteIndentPx));
     if (rowIndex === rows.length - 1) parts.push(...layoutSummaryRows(summaryRows, frames));

@@ -59,6 +59,7 @@ export function listHtml(boxes: readonly Box[]): Html[] {
 
 /** Joins `boxes` vertically, so that they stay on one page. */
 export function stackBoxes(boxes: readonly Box[]): Box {
+  if (boxes.length === 1 && boxes[0]) return boxes[0];
   return { heightPx: sumHeightsPx(boxes), html: renderHtml`${listHtml(boxes)}` };
 }
 

@@ -4,7 +4,16 @@ import type { ScreenProps } from '../../navigation/routes';
 import { agroFormStrings } from './agro-form.strings';
 import { AgroReportForm } from './components/AgroReportForm';
 
-export function AgroReportFormScreen({ route }: ScreenProps<'AgroReportForm'>): ReactNode {
+export function AgroReportFormScreen({
+  route,
+  navigation,
+}: ScreenProps<'AgroReportForm'>): ReactNode {
   const t = useStrings(agroFormStrings);
-  return <AgroReportForm target={route.params} title={t('editTitle')} closesAfterSave />;
+  return (
+    <AgroReportForm
+      target={route.params}
+      title={t('editTitle')}
+      onSaved={() => navigation.goBack()}
+    />
+  );
 }

@@ -26,7 +26,7 @@ export function AgroReportScreen({ route, navigation }: ScreenProps<'AgroReport'
       key={target.reportId ?? target.flightId}
       target={target}
       title={t('report')}
-      closesAfterSave={false}
+      onSaved={(reportId) => navigation.replaceParams({ reportId })}
     />
   );
 }

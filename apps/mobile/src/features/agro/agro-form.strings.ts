@@ -14,6 +14,7 @@ export const agroFormStrings = defineStrings('agroForm', {
     productNumber: 'Product {{number}}',
     productName: 'Product name',
     productDose: 'Dose on every plot',
+    removeTitle: 'Remove “{{name}}”?',
     addProduct: 'Add product',
     removeProduct: 'Remove product {{number}}',
     conditionsHint:
@@ -23,7 +24,9 @@ export const agroFormStrings = defineStrings('agroForm', {
     restoreForecast: 'Use the forecast values',
     linkFlights: 'Link more flights',
     linkFlightsTitle: 'Flights in this job',
-    linkFlightsHint: 'Agro flights, and flights with the same drone, within {{dayCount}} days.',
+    linkFlightsHint:
+      'You can link Agro flights, and flights with the same drone, up to {{dayCount}} days before or after.',
+    noLinkableFlights: 'No other flights to link',
     legalProgress: 'Optional · {{filledCount}} of {{totalCount}} filled in',
     fieldOfItem: '{{field}}: {{name}}',
     plotReferenceHint: 'In Spain, the SIGPAC reference',
@@ -52,6 +55,7 @@ export const agroFormStrings = defineStrings('agroForm', {
     productNumber: 'Producto {{number}}',
     productName: 'Nombre del producto',
     productDose: 'Dosis en todas las parcelas',
+    removeTitle: '¿Quitar «{{name}}»?',
     addProduct: 'Añadir producto',
     removeProduct: 'Quitar producto {{number}}',
     conditionsHint:
@@ -61,7 +65,8 @@ export const agroFormStrings = defineStrings('agroForm', {
     linkFlights: 'Vincular más vuelos',
     linkFlightsTitle: 'Vuelos de este trabajo',
     linkFlightsHint:
-      'Vuelos Agro y vuelos con el mismo dron, hasta {{dayCount}} días antes o después.',
+      'Puedes vincular vuelos Agro y vuelos con el mismo dron, hasta {{dayCount}} días antes o después.',
+    noLinkableFlights: 'No hay más vuelos que vincular',
     legalProgress: 'Opcional · {{filledCount}} de {{totalCount}} campos',
     fieldOfItem: '{{field}}: {{name}}',
     plotReferenceHint: 'En España, la referencia SIGPAC',

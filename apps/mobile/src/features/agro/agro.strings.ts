@@ -89,7 +89,7 @@ export const agroStrings = defineStrings('agro', {
     flights: 'Vuelos',
     legalRecord: 'Registro legal',
     authorizationNumber: 'Número de registro',
-    authorizationNumberValue: 'Número de registro {{number}}',
+    authorizationNumberValue: 'N.º de registro {{number}}',
     authorizationNumberMissing: 'Número de registro sin anotar',
     plotReference: 'Referencia de parcela',
     eppoCode: 'Código EPPO',

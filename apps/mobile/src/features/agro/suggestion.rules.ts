@@ -2,7 +2,7 @@ import { normalizeSearchText } from '@hoverbook/core/text';
 import type { AgroReport, Plot, QuantityUnit } from './agro-report.schema';
 import { getProductUnit } from './application.rules';
 
-const MAX_SUGGESTION_COUNT = 4;
+const MAX_SUGGESTION_COUNT = 12;
 
 export interface Suggestion {
   name: string;

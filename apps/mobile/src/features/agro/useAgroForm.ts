@@ -70,7 +70,7 @@ function useDraftPersistence(form: AgroForm): boolean {
   return hasWriteFailed;
 }
 
-export function useAgroForm(draft: AgroDraft, closesAfterSave: boolean): AgroFormModel {
+export function useAgroForm(draft: AgroDraft, onSaved: (reportId: string) => void): AgroFormModel {
   const t = useStrings(agroFormStrings);
   const formatter = useFormatter();
   const database = useDatabase();
@@ -89,7 +89,7 @@ export function useAgroForm(draft: AgroDraft, closesAfterSave: boolean): AgroFor
       const isSaved = await save(() => saveReport(database, report), {
         successMessage: t('saved'),
       });
-      if (isSaved && closesAfterSave) leaveScreen();
+      if (isSaved) leaveScreen(() => onSaved(report.id));
     },
     (errors) => {
       const fieldNames = listLegalFieldNames(form.getValues());

@@ -25,7 +25,8 @@ function StoryPreview({ story, photoUri }: { story: Story; photoUri: string | nu
   const content = [story.title, story.subtitle, ...figureTexts].join(', ');
 
   function fitToLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setWidth(Math.min(layout.width, (layout.height * STORY_WIDTH_PX) / STORY_HEIGHT_PX));
+    const fullHeightWidth = (layout.height * STORY_WIDTH_PX) / STORY_HEIGHT_PX;
+    setWidth(Math.floor(Math.min(layout.width, fullHeightWidth)));
   }
 
   return (
@@ -95,7 +96,7 @@ export function FlightStoryScreen({ route }: ScreenProps<'FlightStory'>): ReactN
 }
 
 const styles = StyleSheet.create({
-  body: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  body: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   // A capture has the view's size in physical pixels, so it uses a full-size copy of the preview.
   offscreen: { position: 'absolute', top: 0, right: '100%' },
   previewArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },

@@ -1,3 +1,4 @@
+import { memoizeByArgument } from '@hoverbook/core/memoize';
 import type { Language } from '../../i18n/language';
 import { createTranslator } from '../../i18n/strings';
 import type { OperationType } from '../flights/flight.schema';
@@ -13,15 +14,6 @@ interface FlightLabels {
   getBatteryLabel: (count: number) => string;
 }
 
-function memoizeLabel<Key>(createLabel: (key: Key) => string): (key: Key) => string {
-  const labelByKey = new Map<Key, string>();
-  return (key) => {
-    const label = labelByKey.get(key) ?? createLabel(key);
-    labelByKey.set(key, label);
-    return label;
-  };
-}
-
 /** Translates each distinct label once, because a logbook repeats them in thousands of rows. */
 export function createFlightLabels(language: Language): FlightLabels {
   const t = createTranslator(logbookExportStrings, language);
@@ -29,8 +21,8 @@ export function createFlightLabels(language: Language): FlightLabels {
   return {
     unknownDrone: tFlight('unknownDrone'),
     unknownLocation: tFlight('unknownLocation'),
-    getOperationLabel: memoizeLabel((operationType) => tFlight(`operation.${operationType}`)),
-    getWarningLabel: memoizeLabel((warning) => tFlight(`warning.${warning}`)),
-    getBatteryLabel: memoizeLabel((count) => t('batteryCount', { count })),
+    getOperationLabel: memoizeByArgument((operationType) => tFlight(`operation.${operationType}`)),
+    getWarningLabel: memoizeByArgument((warning) => tFlight(`warning.${warning}`)),
+    getBatteryLabel: memoizeByArgument((count) => t('batteryCount', { count })),
   };
 }

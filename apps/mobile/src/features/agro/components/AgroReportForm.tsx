@@ -17,16 +17,16 @@ import { TreatmentFields } from './TreatmentFields';
 
 interface FormOptions {
   title: string;
-  closesAfterSave: boolean;
+  onSaved: (reportId: string) => void;
 }
 
 function DraftForm({
   openedDraft,
   title,
-  closesAfterSave,
+  onSaved,
 }: FormOptions & { openedDraft: OpenedDraft }): ReactNode {
   const t = useStrings(agroFormStrings);
-  const model = useAgroForm(openedDraft.draft, closesAfterSave);
+  const model = useAgroForm(openedDraft.draft, onSaved);
   const { form, parser } = model;
   const footer = (
     <>

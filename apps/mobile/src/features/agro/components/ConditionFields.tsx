@@ -13,6 +13,7 @@ import {
 } from '@hoverbook/ui';
 import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
 import { useRecord } from '../../../storage/useDatabase';
 import { flightCollection } from '../../flights/flight.schema';
@@ -60,20 +61,21 @@ function MeasurementField({
   });
   const { ref, value, onChange, onBlur } = field;
   return (
-    <NumberField
-      {...fieldProps}
-      ref={ref}
-      label={t(name)}
-      hint={describeConditionSource(conditions, name, formatter)}
-      error={fieldState.error?.message}
-      value={value}
-      onChangeText={(text) => {
-        markAsMeasured(form, name);
-        onChange(text);
-      }}
-      onBlur={onBlur}
-      fill
-    />
+    <View style={name === 'humidityPct' ? styles.narrowField : styles.wideField}>
+      <NumberField
+        {...fieldProps}
+        ref={ref}
+        label={t(name)}
+        hint={describeConditionSource(conditions, name, formatter)}
+        error={fieldState.error?.message}
+        value={value}
+        onChangeText={(text) => {
+          markAsMeasured(form, name);
+          onChange(text);
+        }}
+        onBlur={onBlur}
+      />
+    </View>
   );
 }
 
@@ -185,3 +187,5 @@ export function ConditionFields({ form, parser }: ConditionFieldsProps): ReactNo
     </>
   );
 }
+
+const styles = StyleSheet.create({ wideField: { flex: 1.3 }, narrowField: { flex: 1 } });

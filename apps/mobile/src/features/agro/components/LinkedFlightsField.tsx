@@ -2,6 +2,7 @@ import {
   Button,
   CheckboxRow,
   Divider,
+  EmptyState,
   ListCard,
   ListRow,
   SectionHeader,
@@ -37,7 +38,12 @@ function LinkableFlightList({ form }: { form: AgroForm }): ReactNode {
   const completedFlights = useCompletedFlights();
   const snapshots = useWatch({ control: form.control, name: 'flightSnapshots' });
   // Fixed while the sheet is open, so that no row moves when it is toggled.
-  const [flights] = useState(() => listLinkableFlights(completedFlights, snapshots));
+  const [flights] = useState(() =>
+    listLinkableFlights(completedFlights, snapshots).filter(
+      ({ id }) => id !== form.getValues('flightId'),
+    ),
+  );
+  const hint = t('linkFlightsHint', { dayCount: LINKABLE_FLIGHT_DAY_COUNT });
 
   function setLinked(flight: Flight, isLinked: boolean): void {
     const otherSnapshots = snapshots.filter((snapshot) => snapshot.id !== flight.id);
@@ -45,6 +51,9 @@ function LinkableFlightList({ form }: { form: AgroForm }): ReactNode {
     form.setValue('flightSnapshots', isLinked ? [...otherSnapshots, snapshot] : otherSnapshots);
   }
 
+  if (flights.length === 0) {
+    return <EmptyState icon="quadcopter" title={t('noLinkableFlights')} message={hint} />;
+  }
   return (
     <FlashList
       data={flights}
@@ -53,7 +62,7 @@ function LinkableFlightList({ form }: { form: AgroForm }): ReactNode {
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={
         <Text variant="caption" color="secondary">
-          {t('linkFlightsHint', { dayCount: LINKABLE_FLIGHT_DAY_COUNT })}
+          {hint}
         </Text>
       }
       renderItem={({ item: flight }) => (
@@ -61,7 +70,6 @@ function LinkableFlightList({ form }: { form: AgroForm }): ReactNode {
           label={flight.placeName || tFlight('unknownLocation')}
           description={describeFlight(flight, formatter)}
           value={snapshots.some((snapshot) => snapshot.id === flight.id)}
-          isDisabled={flight.id === form.getValues('flightId')}
           onChange={(isLinked) => setLinked(flight, isLinked)}
         />
       )}

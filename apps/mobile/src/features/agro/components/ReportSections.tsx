@@ -117,7 +117,7 @@ export function LegalRecordSection({ report }: SectionProps): ReactNode {
   return (
     <>
       <SectionHeader title={t('legalRecord')} size="small" />
-      <Card>
+      <Card gap="none">
         {fields.map((field, index) => field.value !== '' && <DetailRow key={index} {...field} />)}
         <Text variant="caption" color="tertiary">
           {t('retentionNote')}

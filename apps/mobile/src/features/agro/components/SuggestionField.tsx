@@ -1,4 +1,4 @@
-import { Chip, Row, Stack } from '@hoverbook/ui';
+import { Chip, ChipRow, Stack } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormTextField } from '../../../components/FormFields';
@@ -36,7 +36,7 @@ export function SuggestionField<T extends Suggestion>({
     <Stack gap="sm">
       <FormTextField control={form.control} name={name} label={label} autoCorrect={false} />
       {matches.length > 0 && (
-        <Row wrap>
+        <ChipRow>
           {matches.map((suggestion) => (
             <Chip
               key={suggestion.name}
@@ -46,7 +46,7 @@ export function SuggestionField<T extends Suggestion>({
               onPress={() => selectSuggestion(suggestion)}
             />
           ))}
-        </Row>
+        </ChipRow>
       )}
     </Stack>
   );

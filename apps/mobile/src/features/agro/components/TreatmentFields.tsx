@@ -1,8 +1,8 @@
-import { Button, Card, Row, SectionHeader } from '@hoverbook/ui';
+import { Button, Row, SectionHeader, useConfirm } from '@hoverbook/ui';
 import { type ReactNode, useMemo } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { FormNumberField } from '../../../components/FormFields';
-import { useConfirmDiscard } from '../../../components/useDiscardGuard';
+import { commonStrings } from '../../../i18n/common.strings';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
 import {
   EMPTY_PLOT,
@@ -17,7 +17,7 @@ import { agroStrings } from '../agro.strings';
 import type { ReportHistory } from '../suggestion.rules';
 import type { AgroForm } from '../useAgroForm';
 import { DoseUnitField } from './DoseUnitField';
-import { RemovableCard } from './RemovableCard';
+import { FieldCard, FieldCardTitle } from './FieldCard';
 import { SuggestionField } from './SuggestionField';
 
 interface TreatmentFieldsProps {
@@ -35,11 +35,12 @@ export function TreatmentFields({
   const t = useStrings(agroStrings);
   const tForm = useStrings(agroFormStrings);
   const formatter = useFormatter();
-  const confirmDiscard = useConfirmDiscard();
+  const tCommon = useStrings(commonStrings);
+  const confirm = useConfirm();
   const { control, getValues, setValue } = form;
   const plots = useFieldArray({ control, name: 'plots' });
   const products = useFieldArray({ control, name: 'additionalProducts' });
-  const [grower, unit] = useWatch({ control, name: ['grower', 'unit'] });
+  const [grower, firstProduct, unit] = useWatch({ control, name: ['grower', 'product', 'unit'] });
   const plotNames = useWatch({ control, compute: (draft) => draft.plots.map(({ name }) => name) });
   const productUnits = useWatch({
     control,
@@ -63,19 +64,26 @@ export function TreatmentFields({
     plots.append({ ...EMPTY_PLOT, dosePerHa: getValues('plots').at(-1)?.dosePerHa ?? '' });
   }
 
+  function confirmRemoval(name: string): Promise<boolean> {
+    const title = tForm('removeTitle', { name });
+    return confirm({ title, confirmLabel: tCommon('remove'), isDestructive: true });
+  }
+
   async function removePlot(index: number): Promise<void> {
     const { name, ha } = getValues(`plots.${index}`);
-    if (!(name || ha) || (await confirmDiscard())) plots.remove(index);
+    const title = name || tForm('plotNumber', { number: index + 1 });
+    if (!(name || ha) || (await confirmRemoval(title))) plots.remove(index);
   }
 
   async function removeProduct(index: number): Promise<void> {
     const { name, dosePerHa } = getValues(`additionalProducts.${index}`);
-    if (!(name || dosePerHa) || (await confirmDiscard())) products.remove(index);
+    const title = name || tForm('productNumber', { number: index + 2 });
+    if (!(name || dosePerHa) || (await confirmRemoval(title))) products.remove(index);
   }
 
   return (
     <>
-      <Card>
+      <FieldCard>
         <SuggestionField
           form={form}
           name="grower"
@@ -100,16 +108,18 @@ export function TreatmentFields({
           }}
         />
         <DoseUnitField form={form} name="unit" />
-      </Card>
+      </FieldCard>
 
       <SectionHeader title={t('plots')} size="small" />
       {plots.fields.map(({ id }, index) => (
-        <RemovableCard
-          key={id}
-          title={tForm('plotNumber', { number: index + 1 })}
-          removeLabel={tForm('removePlot', { number: index + 1 })}
-          onRemove={plots.fields.length > 1 ? () => void removePlot(index) : undefined}
-        >
+        <FieldCard key={id}>
+          {plots.fields.length > 1 && (
+            <FieldCardTitle
+              title={tForm('plotNumber', { number: index + 1 })}
+              removeLabel={tForm('removePlot', { number: index + 1 })}
+              onRemove={() => void removePlot(index)}
+            />
+          )}
           <SuggestionField
             form={form}
             name={`plots.${index}.name`}
@@ -129,41 +139,12 @@ export function TreatmentFields({
               control={control}
               name={`plots.${index}.dosePerHa`}
               label={t('dose')}
+              hint={products.fields.length > 0 ? firstProduct : undefined}
               unit={`${unit}/ha`}
               fill
             />
           </Row>
-        </RemovableCard>
-      ))}
-
-      {products.fields.map(({ id }, index) => (
-        <RemovableCard
-          key={id}
-          title={tForm('productNumber', { number: index + 2 })}
-          removeLabel={tForm('removeProduct', { number: index + 2 })}
-          onRemove={() => void removeProduct(index)}
-        >
-          <SuggestionField
-            form={form}
-            name={`additionalProducts.${index}.name`}
-            label={tForm('productName')}
-            suggestions={history.products}
-            onSelect={(product) => {
-              setValue(`additionalProducts.${index}.unit`, product.unit);
-              fillLegalField(
-                `additionalProducts.${index}.authorizationNumber`,
-                product.authorizationNumber,
-              );
-            }}
-          />
-          <FormNumberField
-            control={control}
-            name={`additionalProducts.${index}.dosePerHa`}
-            label={tForm('productDose')}
-            unit={`${productUnits[index] ?? EMPTY_PRODUCT.unit}/ha`}
-          />
-          <DoseUnitField form={form} name={`additionalProducts.${index}.unit`} />
-        </RemovableCard>
+        </FieldCard>
       ))}
 
       <Row wrap>
@@ -184,6 +165,36 @@ export function TreatmentFields({
           onPress={() => products.append(EMPTY_PRODUCT)}
         />
       </Row>
+
+      {products.fields.map(({ id }, index) => (
+        <FieldCard key={id}>
+          <FieldCardTitle
+            title={tForm('productNumber', { number: index + 2 })}
+            removeLabel={tForm('removeProduct', { number: index + 2 })}
+            onRemove={() => void removeProduct(index)}
+          />
+          <SuggestionField
+            form={form}
+            name={`additionalProducts.${index}.name`}
+            label={tForm('productName')}
+            suggestions={history.products}
+            onSelect={(product) => {
+              setValue(`additionalProducts.${index}.unit`, product.unit);
+              fillLegalField(
+                `additionalProducts.${index}.authorizationNumber`,
+                product.authorizationNumber,
+              );
+            }}
+          />
+          <FormNumberField
+            control={control}
+            name={`additionalProducts.${index}.dosePerHa`}
+            label={tForm('productDose')}
+            unit={`${productUnits[index] ?? EMPTY_PRODUCT.unit}/ha`}
+          />
+          <DoseUnitField form={form} name={`additionalProducts.${index}.unit`} />
+        </FieldCard>
+      ))}
     </>
   );
 }

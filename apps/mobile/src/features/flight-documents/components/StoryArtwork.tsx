@@ -23,13 +23,14 @@ const BRAND_STOPS = [
   { offset: 1, stopColor: dark.brand.tint },
 ];
 
-/** Keeps white text at a contrast of 4.5 even over a white photo. */
+/** Darkens the photo behind the wordmark and the figures, so that white text stays legible. */
 const SCRIM_STOPS = [
-  { offset: 0.15, stopOpacity: 0.58 },
-  { offset: 0.32, stopOpacity: 0.15 },
-  { offset: 0.48, stopOpacity: 0.15 },
-  { offset: 0.65, stopOpacity: 0.6 },
-  { offset: 1, stopOpacity: 0.9 },
+  { offset: 0, stopOpacity: 0.6 },
+  { offset: 0.2, stopOpacity: 0.34 },
+  { offset: 0.42, stopOpacity: 0.2 },
+  { offset: 0.54, stopOpacity: 0.3 },
+  { offset: 0.7, stopOpacity: 0.6 },
+  { offset: 1, stopOpacity: 0.85 },
 ].map((stop) => ({ ...stop, stopColor: dark.background }));
 
 function BrandMark({ x, y, sizePx }: { x: number; y: number; sizePx: number }): ReactNode {
