@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { clickButton } from './page-actions';
 import type { Scenario } from './scenario';
 
 const templateId = 'default-pre-flight';
@@ -6,10 +7,6 @@ const listRoute = { name: 'Checklists' } as const;
 const runRoute = { name: 'ChecklistRun', params: { templateId, flightId: null } } as const;
 const editorRoute = { name: 'ChecklistEditor', params: { templateId } } as const;
 const sampleData = ['loadLogbookSample', 'loadChecklistsSample', 'loadCustomChecklistsSample'];
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name }).first().click();
-}
 
 async function checkItems(page: Page, itemCount: number): Promise<void> {
   for (let itemIndex = 0; itemIndex < itemCount; itemIndex += 1) {
@@ -24,21 +21,21 @@ export const scenarios: Scenario[] = [
     name: 'template-menu',
     route: listRoute,
     sampleData,
-    steps: (page) => pressButton(page, 'More actions for Thermal'),
+    steps: (page) => clickButton(page, 'More actions for Thermal'),
   },
   {
     name: 'new-template-error',
     route: listRoute,
     async steps(page) {
-      await pressButton(page, 'New checklist');
-      await pressButton(page, 'Create checklist');
+      await clickButton(page, 'New checklist');
+      await clickButton(page, 'Create checklist');
     },
   },
   {
     name: 'picker',
     route: { name: 'Flight' },
     sampleData,
-    steps: (page) => pressButton(page, 'Pre-flight checklist'),
+    steps: (page) => clickButton(page, 'Pre-flight checklist'),
   },
   { name: 'run', route: runRoute, steps: (page) => checkItems(page, 4) },
   {
@@ -69,13 +66,13 @@ export const scenarios: Scenario[] = [
     route: { name: 'ChecklistEditor', params: { templateId: 'sample-checklist-empty' } },
     sampleData,
   },
-  { name: 'editor-item', route: editorRoute, steps: (page) => pressButton(page, /^Insurance/) },
+  { name: 'editor-item', route: editorRoute, steps: (page) => clickButton(page, /^Insurance/) },
   {
     name: 'editor-delete-item',
     route: editorRoute,
     async steps(page) {
-      await pressButton(page, /^Insurance/);
-      await pressButton(page, 'Delete item');
+      await clickButton(page, /^Insurance/);
+      await clickButton(page, 'Delete item');
     },
   },
 ];

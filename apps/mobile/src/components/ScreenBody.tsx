@@ -104,9 +104,11 @@ const useStyles = defineStyles(({ colors }) => {
     footer: {
       gap: spacing.sm,
       paddingHorizontal: spacing.gutter,
-      paddingTop: spacing.sm,
+      paddingTop: spacing.xs,
       paddingBottom: spacing.md,
       backgroundColor: colors.background,
+      // Fades out the content that scrolls under the footer.
+      boxShadow: `0 0 8px 8px ${colors.background}`,
     },
   };
 });

@@ -1,9 +1,11 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 import { useListContentStyle } from './ScreenBody';
 
 /** A virtualized list for a `fixed` screen body, clear of the gutters and the bottom bars. */
-export function ScreenList<Item>(props: FlashListProps<Item>): ReactNode {
+export function ScreenList<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+): ReactNode {
   return (
     <FlashList
       contentContainerStyle={useListContentStyle()}

@@ -1,7 +1,11 @@
-import type { ReactNode } from 'react';
+import { Children, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import type { ForegroundColor } from '../theme/foreground';
+import { spacing } from '../theme/tokens';
+
+const MAX_SINGLE_LINE_COUNT = 5;
 
 interface StatProps {
   label: string;
@@ -30,11 +34,28 @@ export function Stat({ label, value, unit, color }: StatProps): ReactNode {
   );
 }
 
-/** Spreads `Stat`s across a card and wraps them when they do not fit. */
+/** Spreads `Stat`s across a card or, if there are many, aligns them in columns. */
 export function StatRow({ children }: { children: ReactNode }): ReactNode {
+  const stats = Children.toArray(children).filter(isValidElement);
+  if (stats.length <= MAX_SINGLE_LINE_COUNT) {
+    return (
+      <Row wrap align="flex-start" justify="space-between">
+        {stats}
+      </Row>
+    );
+  }
   return (
-    <Row wrap align="flex-start" justify="space-between">
-      {children}
-    </Row>
+    <View style={styles.grid}>
+      {stats.map((stat) => (
+        <View key={stat.key} style={styles.cell}>
+          {stat}
+        </View>
+      ))}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  cell: { minWidth: '25%', paddingRight: spacing.xs },
+});

@@ -11,6 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { playHaptic } from '../haptics';
+import { getGestureButtonProps } from '../primitives/gesture-button';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { useTheme } from '../theme/theme';
@@ -81,11 +82,7 @@ export function SwipeToConfirm({
   return (
     <GestureDetector gesture={pan}>
       <View
-        accessible
-        role="button"
-        aria-label={label}
-        accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={confirmOnce}
+        {...getGestureButtonProps(label, confirmOnce)}
         onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
         style={[styles.track, { backgroundColor: trackColor }]}
       >

@@ -53,11 +53,14 @@ export function TabBar<Key extends string>({
   );
 }
 
-const useStyles = defineStyles(({ colors }) => ({
+const useStyles = defineStyles(({ colors, scheme }) => ({
   bar: {
     flexDirection: 'row',
     height: TAB_BAR_HEIGHT,
-    padding: spacing.xs,
+    padding: 3,
+    // A shadow does not show on a dark ground.
+    borderWidth: 1,
+    borderColor: scheme === 'dark' ? colors.divider : colors.surfaceElevated,
     borderRadius: radius.full,
     backgroundColor: colors.surfaceElevated,
     boxShadow: FLOATING_SHADOW,

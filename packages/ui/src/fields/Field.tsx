@@ -52,7 +52,7 @@ export const useFieldStyles = defineStyles(({ colors }) => ({
     paddingHorizontal: spacing.md,
     borderRadius: 14,
     borderWidth: 1.5,
-    borderColor: 'transparent',
+    borderColor: colors.divider,
   },
   focusedBox: { borderColor: colors.brand.solid },
   invalidBox: { borderColor: colors.danger.solid },

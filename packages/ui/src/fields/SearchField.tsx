@@ -9,6 +9,7 @@ import { useLayerFill } from '../theme/layer';
 import { defineStyles, useTheme } from '../theme/theme';
 import { FLOATING_SHADOW, MIN_TOUCH_TARGET, radius, spacing, typography } from '../theme/tokens';
 import { useFieldStyles } from './Field';
+import { useAutoFocus } from './useAutoFocus';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   /** The accessible name, and the default placeholder. */
@@ -17,16 +18,18 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNode {
+export function SearchField({ label, autoFocus, ...inputProps }: SearchFieldProps): ReactNode {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const labels = useUiLabels();
   const backgroundColor = useLayerFill();
+  const inputRef = useAutoFocus(autoFocus);
   return (
     <View style={[styles.pill, { backgroundColor }]}>
       <Icon name="magnify" size={20} color="tertiary" />
       <TextInput
+        ref={inputRef}
         role="searchbox"
         aria-label={label}
         placeholder={label}

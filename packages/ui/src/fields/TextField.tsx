@@ -1,10 +1,11 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { Text } from '../primitives/Text';
 import { useLayerFill } from '../theme/layer';
 import { useTheme } from '../theme/theme';
 import { typography } from '../theme/tokens';
 import { Field, type FieldProps, useFieldStyles } from './Field';
+import { useAutoFocus } from './useAutoFocus';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   value: string;
@@ -24,12 +25,16 @@ export function TextField({
   trailing,
   onFocus,
   onBlur,
+  autoFocus,
+  ref,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colors, scheme } = useTheme();
   const styles = useFieldStyles();
   const backgroundColor = useLayerFill();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useAutoFocus(autoFocus);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
 
   return (
     <Field label={label} hint={hint} error={error} fill={fill}>
@@ -42,6 +47,7 @@ export function TextField({
         ]}
       >
         <TextInput
+          ref={inputRef}
           aria-label={label}
           accessibilityHint={[unit, error ?? hint].filter(Boolean).join('. ')}
           keyboardAppearance={scheme}

@@ -15,7 +15,8 @@ interface ConfirmOptions {
 }
 
 interface ConfirmRequest extends ConfirmOptions {
-  scheme: ColorScheme;
+  /** The caller's scheme, or `null` to follow the app's. */
+  scheme: ColorScheme | null;
   resolve: (isConfirmed: boolean) => void;
 }
 
@@ -26,6 +27,12 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
   const labels = useUiLabels();
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
 
+  const { scheme } = useTheme();
+  const showRequest = useCallback(
+    (next: ConfirmRequest) => setRequest(next.scheme === scheme ? { ...next, scheme: null } : next),
+    [scheme],
+  );
+
   // Cancels a request that a newer one replaces. An answered promise ignores this call.
   useEffect(() => () => request?.resolve(false), [request]);
 
@@ -35,11 +42,11 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
   }
 
   return (
-    <ConfirmContext value={setRequest}>
+    <ConfirmContext value={showRequest}>
       <OverlayHost>
         {children}
         {request && (
-          <ThemeProvider scheme={request.scheme}>
+          <ThemeProvider scheme={request.scheme ?? scheme}>
             <Dialog
               isOpen
               title={request.title}

@@ -22,7 +22,7 @@ interface DialogProps extends DialogPanelProps {
 
 export function Dialog({ isOpen, onClose, ...panelProps }: DialogProps): ReactNode {
   return (
-    <Overlay isOpen={isOpen} onRequestClose={onClose}>
+    <Overlay isOpen={isOpen} title={panelProps.title} onRequestClose={onClose}>
       <DialogPanel {...panelProps} />
     </Overlay>
   );

@@ -1,8 +1,10 @@
-import BottomSheet from '@gorhom/bottom-sheet';
+import BottomSheet, { useBottomSheet } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUiLabels } from '../labels';
+import { getGestureButtonProps } from '../primitives/gesture-button';
 import { IsOnSurfaceContext } from '../theme/layer';
 import { MIN_TOUCH_TARGET, spacing } from '../theme/tokens';
 import {
@@ -16,7 +18,6 @@ import {
 
 const COLLAPSED_INDEX = 0;
 const RESTING_INDEX = 1;
-const EXPANDED_INDEX = 2;
 /** Leaves room for the top controls and the map's attribution. */
 const EXPANDED_FRACTION = 0.72;
 
@@ -25,6 +26,8 @@ interface MapSheetProps extends SheetHeaderProps {
   restingFraction?: number;
   /** Reports the height that the sheet covers, including the bottom safe area. */
   onHeightChange?: (height: number) => void;
+  /** A new value returns the sheet to its resting height and its content to the top. */
+  resetKey?: string | number;
   children?: ReactNode;
 }
 
@@ -32,16 +35,17 @@ interface MapSheetProps extends SheetHeaderProps {
 export function MapSheet({
   restingFraction = 0.48,
   onHeightChange,
+  resetKey,
   children,
   ...headerProps
 }: MapSheetProps): ReactNode {
-  const labels = useUiLabels();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
   const [containerHeight, measureContainer] = useMeasuredHeight(useWindowDimensions().height);
   const [headerHeight, measureHeader] = useMeasuredHeight(ESTIMATED_HEADER_HEIGHT);
   const [contentHeight, measureContent] = useMeasuredHeight(paddingBottom);
   const [snapIndex, setSnapIndex] = useState(RESTING_INDEX);
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollRef = useRef<ScrollView>(null);
 
   // Snap points must ascend strictly, and a constant count keeps the current index valid.
   const fitHeight = (fraction: number, previousHeight: number): number =>
@@ -62,22 +66,16 @@ export function MapSheet({
     onHeightChange?.(height);
   }, [height, onHeightChange]);
 
-  function cycleHeight(): void {
-    const canExpand = expandedHeight - height > spacing.lg;
-    sheetRef.current?.snapToIndex(
-      canExpand ? Math.min(snapIndex + 1, EXPANDED_INDEX) : COLLAPSED_INDEX,
-    );
-  }
+  useEffect(() => {
+    sheetRef.current?.snapToIndex(RESTING_INDEX);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [resetKey]);
 
+  const canExpand = expandedHeight - height > spacing.lg;
   const header = (
     <View onLayout={measureHeader}>
       <SheetHeader {...headerProps} />
-      <Pressable
-        role="button"
-        aria-label={labels.resizePanel}
-        onPress={cycleHeight}
-        style={styles.grabberButton}
-      />
+      <GrabberButton nextSnapIndex={canExpand ? snapIndex + 1 : COLLAPSED_INDEX} />
     </View>
   );
 
@@ -95,6 +93,7 @@ export function MapSheet({
           >
             {/* The padding matches the part of the sheet that is below the screen edge. */}
             <ScrollView
+              ref={scrollRef}
               alwaysBounceVertical={false}
               contentContainerStyle={{ paddingBottom: expandedHeight - height }}
             >
@@ -106,6 +105,18 @@ export function MapSheet({
         </SheetHeaderContext>
       </IsOnSurfaceContext>
     </View>
+  );
+}
+
+/** Resizes the sheet without a drag. It uses a tap gesture so that the header's pan cancels it. */
+function GrabberButton({ nextSnapIndex }: { nextSnapIndex: number }): ReactNode {
+  const label = useUiLabels().resizePanel;
+  const { snapToIndex } = useBottomSheet();
+  const resizeSheet = (): void => snapToIndex(nextSnapIndex);
+  return (
+    <GestureDetector gesture={Gesture.Tap().runOnJS(true).onStart(resizeSheet)}>
+      <View {...getGestureButtonProps(label, resizeSheet)} style={styles.grabberButton} />
+    </GestureDetector>
   );
 }
 

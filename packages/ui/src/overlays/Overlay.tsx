@@ -1,5 +1,5 @@
-import { createContext, type ReactNode, use, useId, useLayoutEffect } from 'react';
-import { Keyboard } from 'react-native';
+import { createContext, type ReactNode, use, useEffect, useId, useLayoutEffect } from 'react';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { IsOnSurfaceContext } from '../theme/layer';
 import { ThemeProvider, useTheme } from '../theme/theme';
 import { OverlayRegistryContext } from './OverlayHost';
@@ -17,6 +17,8 @@ export const OverlayScopeContext = createContext<OverlayScope>({
 });
 
 interface PortalProps {
+  /** Announced by screen readers. */
+  title: string;
   onRequestClose: () => void;
   children: ReactNode;
 }
@@ -27,12 +29,16 @@ export function Overlay({ isOpen, ...portalProps }: PortalProps & { isOpen: bool
   return isOpen && isActive ? <Portal {...portalProps} /> : null;
 }
 
-function Portal({ onRequestClose, children }: PortalProps): ReactNode {
+function Portal({ title, onRequestClose, children }: PortalProps): ReactNode {
   const registry = use(OverlayRegistryContext);
   if (!registry) throw new Error('An overlay was rendered outside UiProvider');
   const scope = use(OverlayScopeContext);
   const { scheme } = useTheme();
   const id = useId();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();

@@ -5,9 +5,10 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/IconButton';
+import { CanAutoFocusContext } from '../fields/useAutoFocus';
 import { useUiLabels } from '../labels';
 import { defineStyles } from '../theme/theme';
-import { spacing } from '../theme/tokens';
+import { durationMs, spacing } from '../theme/tokens';
 import { Overlay } from './Overlay';
 import { OverlayPresenceContext } from './OverlayHost';
 import {
@@ -35,7 +36,7 @@ export interface SheetProps extends SheetPanelProps {
 
 export function Sheet({ isOpen, ...panelProps }: SheetProps): ReactNode {
   return (
-    <Overlay isOpen={isOpen} onRequestClose={panelProps.onClose}>
+    <Overlay isOpen={isOpen} title={panelProps.title} onRequestClose={panelProps.onClose}>
       <SheetPanel {...panelProps} />
     </Overlay>
   );
@@ -63,10 +64,20 @@ function SheetPanel({
   const backdropStyle = useAnimatedStyle(() => ({ opacity: clamp(animatedIndex.get() + 1, 0, 1) }));
 
   useEffect(() => {
-    // Also restores a sheet that was dragged down while its owner kept it open.
+    // Restores a sheet that was dragged down while its owner kept it open.
     if (isOpen && !isOnScreen) sheetRef.current?.snapToIndex(0);
-    if (!isOpen && isOnScreen) sheetRef.current?.forceClose();
-    if (!isOpen && !isOnScreen) unmountOverlay();
+  }, [isOpen, isOnScreen]);
+
+  useEffect(() => {
+    if (isOpen) return;
+    if (!isOnScreen) {
+      unmountOverlay();
+      return;
+    }
+    sheetRef.current?.forceClose();
+    // The library reports no end of an animation that a keyboard resize interrupts.
+    const timeoutId = setTimeout(unmountOverlay, 2 * durationMs.transition);
+    return () => clearTimeout(timeoutId);
   }, [isOpen, isOnScreen, unmountOverlay]);
 
   function handleSheetClosed(): void {
@@ -76,6 +87,7 @@ function SheetPanel({
 
   const maxHeight = containerHeight - insets.top - spacing.xl - headerHeight - keyboardHeight;
   const paddingBottom = keyboardHeight > 0 ? spacing.xs : Math.max(insets.bottom, spacing.md);
+  const content = <CanAutoFocusContext value={isOnScreen}>{children}</CanAutoFocusContext>;
   const header = (
     <View onLayout={measureHeader}>
       <SheetHeader
@@ -117,10 +129,10 @@ function SheetPanel({
                   keyboardShouldPersistTaps="handled"
                   contentContainerStyle={styles.scrollContent}
                 >
-                  {children}
+                  {content}
                 </ScrollView>
               ) : (
-                <View style={styles.fixedContent}>{children}</View>
+                <View style={styles.fixedContent}>{content}</View>
               )}
               {footer ? <View style={styles.footer}>{footer}</View> : null}
             </View>
@@ -137,7 +149,7 @@ const useStyles = defineStyles(({ colors }) => {
     container: { flex: 1, justifyContent: 'flex-end' },
     backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
     keyboardBackground: { backgroundColor: colors.surfaceElevated },
-    closeButton: { marginVertical: -spacing.sm, marginRight: -spacing.md, marginLeft: -spacing.xs },
+    closeButton: { marginRight: -spacing.md, marginLeft: -spacing.xs },
     scrollContent: { ...content, paddingBottom: spacing.md },
     fixedContent: { ...content, flex: 1 },
     footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },

@@ -29,7 +29,7 @@ export function SheetHeader({ title, subtitle, headerAccessory }: SheetHeaderPro
         <Text role="heading" variant="heading" numberOfLines={3} fill>
           {title}
         </Text>
-        {headerAccessory}
+        <Row style={styles.accessory}>{headerAccessory}</Row>
       </Row>
       {subtitle ? (
         <Text variant="caption" color="tertiary">
@@ -74,6 +74,8 @@ export function useMeasuredHeight(
 
 const useStyles = defineStyles(({ colors }) => ({
   header: { gap: spacing.xxs, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  // A 44-point button does not make the title row taller.
+  accessory: { marginVertical: -spacing.sm },
   grabber: {
     alignSelf: 'center',
     width: 36,

@@ -66,7 +66,7 @@ export function ChecklistRecordScreen({
       }
     >
       <Card>
-        <RunProgress summary={summarizeRun(run)} />
+        <RunProgress summary={summarizeRun(run)} isReadOnly />
       </Card>
       <ListCard>
         <DetailRow label={t('started')} value={formatDateTime(run.startedAt, timeZone)} />

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@hoverbook/core/time';
-import { Button, ListCard, SectionHeader } from '@hoverbook/ui';
+import { Button, ListCard, ListRow, SectionHeader } from '@hoverbook/ui';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Screen } from '../../components/Screen';
 import { UnreadableRecordsNotice } from '../../components/UnreadableRecordsNotice';
@@ -30,30 +30,22 @@ export function ChecklistsScreen(): ReactNode {
   return (
     <Screen
       title={t('title')}
-      footer={
-        <Button
-          variant="tint"
-          icon="plus"
-          label={t('newChecklist')}
-          onPress={() => setIsCreating(true)}
-        />
-      }
+      footer={<Button icon="plus" label={t('newChecklist')} onPress={() => setIsCreating(true)} />}
     >
       <UnreadableRecordsNotice
         collections={[checklistTemplateCollection, checklistRunCollection]}
       />
       <TemplateSection phase="pre" flightId={null} />
       <TemplateSection phase="post" flightId={targetFlight?.id ?? null} />
-      {latestRuns.length > 0 && (
-        <>
-          <SectionHeader title={t('recentRuns')} size="small" />
-          <ListCard>
-            {latestRuns.map((run) => (
-              <RunRow key={run.id} run={run} />
-            ))}
-          </ListCard>
-        </>
-      )}
+      <SectionHeader title={t('recentRuns')} size="small" />
+      <ListCard>
+        {latestRuns.map((run) => (
+          <RunRow key={run.id} run={run} />
+        ))}
+        {runs.length === 0 && (
+          <ListRow icon="history" title={t('noRunsTitle')} subtitle={t('noRunsMessage')} />
+        )}
+      </ListCard>
       {runs.length > runCount && (
         <Button
           variant="text"

@@ -1,8 +1,9 @@
 import { HOUR_MS } from '@hoverbook/core/time';
-import { fireEvent, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { buildDrone, buildFlight, TEST_NOW } from '../../../test/builders';
 import { buildRun, buildTemplate } from '../../../test/checklist-builders';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton, pressControl } from '../../../test/user-actions';
 import { droneCollection } from '../drones/drone.schema';
 import { flightCollection } from '../flights/flight.schema';
 import { checklistRunCollection, checklistTemplateCollection } from './checklist.schema';
@@ -24,10 +25,6 @@ function renderRoute(route, { template = buildTemplate(), run, flight } = {}) {
   });
 }
 
-async function pressControl(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 function readTemplates(app) {
   return app.readDatabase().getCollection(checklistTemplateCollection).list();
 }
@@ -39,7 +36,7 @@ function readItemTexts(app) {
 describe('running a checklist', () => {
   it('restores the checked items after a restart', async () => {
     const app = await renderRoute(RUN_ROUTE);
-    await pressControl('Battery', 'checkbox');
+    await pressControl('checkbox', 'Battery');
 
     await app.restart({ route: RUN_ROUTE });
 
@@ -50,7 +47,7 @@ describe('running a checklist', () => {
     await renderRoute(RUN_ROUTE, { run: buildRun({ checked: ['propellers', 'lights'] }) });
     expect(screen.getByText('1 required left')).toBeOnTheScreen();
 
-    await pressControl('Battery', 'checkbox');
+    await pressControl('checkbox', 'Battery');
 
     expect(screen.getByText('Complete')).toBeOnTheScreen();
   });
@@ -59,7 +56,7 @@ describe('running a checklist', () => {
     const app = await renderRoute(RUN_ROUTE);
     await app.setMode('storage', 'failing');
 
-    await pressControl('Battery', 'checkbox');
+    await pressControl('checkbox', 'Battery');
 
     expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'Battery' })).not.toBeChecked();
@@ -69,8 +66,8 @@ describe('running a checklist', () => {
     const template = buildTemplate({ items: buildTemplate().items.slice(0, 1) });
     await renderRoute(RUN_ROUTE, { template, run: COMPLETE_RUN });
 
-    await pressControl('Start again');
-    await pressControl('Start again');
+    await pressButton('Start again');
+    await pressButton('Start again');
 
     expect(await screen.findByText('0 of 1 done')).toBeOnTheScreen();
   });
@@ -79,8 +76,8 @@ describe('running a checklist', () => {
     const flight = buildFlight({ id: 'flight', startAt: '2027-02-16T08:00:00.000Z' });
     const app = await renderRoute(LIST_ROUTE, { flight });
 
-    await pressControl(/^Post-flight checklist/);
-    await pressControl(/^Motors stopped/, 'checkbox');
+    await pressButton(/^Post-flight checklist/);
+    await pressControl('checkbox', /^Motors stopped/);
 
     expect(app.readDatabase().getCollection(checklistRunCollection).list()).toMatchObject([
       { flightId: 'flight' },
@@ -102,11 +99,11 @@ describe('running a checklist', () => {
 describe('managing templates', () => {
   it('creates a template and opens its editor', async () => {
     await renderRoute(LIST_ROUTE);
-    await pressControl('New checklist');
+    await pressButton('New checklist');
     await fireEventAsync.changeText(screen.getByLabelText('Name'), ' Cleaning ');
-    await pressControl('After landing', 'radio');
+    await pressControl('radio', 'After landing');
 
-    await pressControl('Create checklist');
+    await pressButton('Create checklist');
 
     expect(await screen.findByRole('button', { name: 'Rename, Cleaning' })).toHaveTextContent(
       /After landing/,
@@ -116,8 +113,8 @@ describe('managing templates', () => {
   it('duplicates a template', async () => {
     await renderRoute(LIST_ROUTE);
 
-    await pressControl('More actions for Survey');
-    await pressControl('Duplicate');
+    await pressButton('More actions for Survey');
+    await pressButton('Duplicate');
 
     expect(screen.getByRole('button', { name: 'Survey (copy), 3 items' })).toBeOnTheScreen();
   });
@@ -125,9 +122,9 @@ describe('managing templates', () => {
   it('restores an edited default', async () => {
     await renderRoute(LIST_ROUTE, { template: buildTemplate({ id: 'default-pre-flight' }) });
 
-    await pressControl('More actions for Survey');
-    await pressControl('Restore default');
-    await pressControl('Restore default');
+    await pressButton('More actions for Survey');
+    await pressButton('Restore default');
+    await pressButton('Restore default');
 
     expect(
       await screen.findByRole('button', { name: 'Pre-flight checklist, 16 items' }),
@@ -136,12 +133,12 @@ describe('managing templates', () => {
 
   it('keeps a past run readable after its template is deleted', async () => {
     const app = await renderRoute(LIST_ROUTE, { run: COMPLETE_RUN });
-    await pressControl('More actions for Survey');
-    await pressControl('Delete');
-    await pressControl('Delete');
+    await pressButton('More actions for Survey');
+    await pressButton('Delete');
+    await pressButton('Delete');
     expect(readTemplates(app)).toEqual([]);
 
-    await pressControl(/^Survey, 2 of 3 done/);
+    await pressButton(/^Survey, 2 of 3 done/);
 
     expect(screen.getByLabelText('Propellers, Done')).toBeOnTheScreen();
   });
@@ -150,31 +147,31 @@ describe('managing templates', () => {
 describe('editing a template', () => {
   it('adds an optional item', async () => {
     const app = await renderRoute(EDITOR_ROUTE);
-    await pressControl('Add item');
+    await pressButton('Add item');
     await fireEventAsync.changeText(screen.getByLabelText('What to check'), 'Memory card');
-    await pressControl('Required', 'switch');
+    await pressControl('switch', 'Required');
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(readTemplates(app)[0].items[3]).toMatchObject({ text: 'Memory card', required: false });
   });
 
   it('rejects an item without text', async () => {
     await renderRoute(EDITOR_ROUTE);
-    await pressControl('Add item');
+    await pressButton('Add item');
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();
   });
 
   it('keeps typed text when the pilot declines to discard it', async () => {
     await renderRoute(EDITOR_ROUTE);
-    await pressControl('Add item');
+    await pressButton('Add item');
     await fireEventAsync.changeText(screen.getByLabelText('What to check'), 'Memory card');
 
-    await pressControl('Close');
-    await pressControl('Keep editing');
+    await pressButton('Close');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('What to check')).toHaveDisplayValue('Memory card');
   });
@@ -182,9 +179,9 @@ describe('editing a template', () => {
   it('deletes an item', async () => {
     const app = await renderRoute(EDITOR_ROUTE);
 
-    await pressControl('Battery');
-    await pressControl('Delete item');
-    await pressControl('Delete');
+    await pressButton('Battery');
+    await pressButton('Delete item');
+    await pressButton('Delete');
 
     expect(readItemTexts(app)).toEqual(['Propellers', 'Lights']);
   });
@@ -192,8 +189,8 @@ describe('editing a template', () => {
   it('moves an item from the menu of its handle', async () => {
     const app = await renderRoute(EDITOR_ROUTE);
 
-    await pressControl('Move Battery');
-    await pressControl('Move down');
+    await pressButton('Move Battery');
+    await pressButton('Move down');
 
     expect(readItemTexts(app)).toEqual(['Propellers', 'Lights', 'Battery']);
   });
@@ -210,10 +207,10 @@ describe('editing a template', () => {
 
   it('renames the template', async () => {
     const app = await renderRoute(EDITOR_ROUTE);
-    await pressControl('Rename, Survey');
+    await pressButton('Rename, Survey');
     await fireEventAsync.changeText(screen.getByLabelText('Name'), 'Mapping');
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(readTemplates(app)[0].name).toBe('Mapping');
   });

@@ -46,7 +46,7 @@ export const defaultTemplateStrings = defineStrings('defaultChecklists', {
   },
   es: {
     preFlight: 'Lista prevuelo',
-    fitToFly: 'He descansado, no he consumido alcohol ni drogas y puedo volar',
+    fitToFly: 'Estoy en condiciones de volar: sin fatiga, alcohol ni drogas',
     competency: 'Llevo el certificado de piloto',
     permissions: 'Seguro y permisos en vigor',
     zones: 'Zonas de hoy consultadas en el mapa oficial',

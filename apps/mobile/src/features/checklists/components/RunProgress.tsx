@@ -4,12 +4,17 @@ import { useStrings } from '../../../i18n/useLocale';
 import type { RunSummary } from '../checklist-run.rules';
 import { checklistStrings } from '../checklists.strings';
 
-export function RunProgress({ summary }: { summary: RunSummary }): ReactNode {
+interface RunProgressProps {
+  summary: RunSummary;
+  isReadOnly?: boolean;
+}
+
+export function RunProgress({ summary, isReadOnly = false }: RunProgressProps): ReactNode {
   const t = useStrings(checklistStrings);
   const { checkedCount, itemCount, uncheckedRequiredCount, isComplete } = summary;
   const progressText = t('progress', { checkedCount, itemCount });
   const remainingText =
-    uncheckedRequiredCount > 0
+    uncheckedRequiredCount > 0 && !isReadOnly
       ? t('requiredLeft', { count: uncheckedRequiredCount })
       : t('incomplete');
   return (
