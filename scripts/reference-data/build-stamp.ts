@@ -30,7 +30,7 @@ export interface BuildStamp {
 }
 
 function listCodeFiles(entryPath: string): string[] {
-  if (/(\.test\.ts|__fixtures__)$/.test(entryPath)) return [];
+  if (/\btest(\.ts)?$/.test(entryPath)) return [];
   if (!statSync(entryPath).isDirectory()) return [entryPath];
   return readdirSync(entryPath)
     .sort()

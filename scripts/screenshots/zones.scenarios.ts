@@ -1,4 +1,5 @@
 import type { Coordinates } from '@hoverbook/core/geodesy';
+import { clickButton } from './page-actions';
 import type { Scenario } from './scenario';
 
 const route = { name: 'Zones' } as const;
@@ -23,19 +24,14 @@ function createPointScenario(
 }
 
 const expandSheet: Scenario['steps'] = async (page, preview) => {
-  await page.getByRole('button', { name: /resize/i }).click();
+  await clickButton(page, /resize/i);
   await preview.scrollTo(END_OFFSET_PX);
 };
 
 export const scenarios: Scenario[] = [
   { name: 'map', route },
   createPointScenario('airport', BARAJAS),
-  createPointScenario('detail', BARAJAS, (page) =>
-    page
-      .getByRole('button', { name: /Aerodrome ·/ })
-      .first()
-      .click(),
-  ),
+  createPointScenario('detail', BARAJAS, (page) => clickButton(page, /Aerodrome ·/)),
   createPointScenario('national-park', { lat: 42.6399, lon: 0.0294 }),
   createPointScenario('overhead', { lat: 40.5316, lon: -3.1078 }),
   createPointScenario('empty', { lat: 41.7378, lon: -3.6266 }, expandSheet),
@@ -45,7 +41,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'layers',
     route,
-    steps: (page) => page.getByRole('button', { name: 'Legend and layers' }).click(),
+    steps: (page) => clickButton(page, 'Legend and layers'),
   },
   { name: 'loading', route, modes: { assets: 'slow' } },
   { name: 'error', route, modes: { assets: 'failing' } },

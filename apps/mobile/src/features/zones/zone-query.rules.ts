@@ -1,6 +1,5 @@
 import { calculateDistanceM, type Coordinates } from '@hoverbook/core/geodesy';
 import { calculateAreaDistanceM } from './area-distance.rules';
-import { createBoxAround, filterByBox } from './bounding-box';
 import { type Zone, ZONE_TYPE_BY_KIND } from './zone';
 
 export const QUERY_RADIUS_M = 5000;
@@ -25,10 +24,13 @@ function compareRestrictions(first: Restriction, second: Restriction): number {
   );
 }
 
-/** Returns the zones within `QUERY_RADIUS_M` of `point`, nearest first, at any height. */
+/**
+ * Returns the zones within `QUERY_RADIUS_M` of `point`, nearest first, at any height. It decodes
+ * all `zones`, so pass only those whose box is near `point`.
+ */
 export function findRestrictions(zones: readonly Zone[], point: Coordinates): Restriction[] {
   const restrictions: Restriction[] = [];
-  for (const zone of filterByBox(zones, createBoxAround(point, QUERY_RADIUS_M))) {
+  for (const zone of zones) {
     const distanceM =
       zone.geometry === null
         ? calculateDistanceM(point, zone.position)

@@ -1,5 +1,6 @@
 import type { AssetLoader } from '../../platform/asset-loader';
-import { type BoundingBox, filterByBox, listCellKeys } from './bounding-box';
+import { type BoundingBox, listCellKeys } from './bounding-box';
+import { BoxIndex } from './box-index';
 import type { Zone } from './zone';
 import { getZoneFileName, ZONE_INDEX_FILE_NAME, type ZoneIndex } from './zone-index';
 
@@ -11,14 +12,14 @@ type AssetReader<Content> = (assets: TextAssets, fileName: string) => Promise<Co
  * Returns a reader that parses each file once per loader. A failed read is not cached. The
  * reference data build has validated the content.
  */
-function createCachedReader<Content>(): AssetReader<Content> {
+function createCachedReader<Content>(parse: (text: string) => Content): AssetReader<Content> {
   const cacheByLoader = new WeakMap<TextAssets, Map<string, Promise<Content>>>();
   return (assets, fileName) => {
     const cache = cacheByLoader.get(assets) ?? new Map<string, Promise<Content>>();
     cacheByLoader.set(assets, cache);
     let content = cache.get(fileName);
     if (!content) {
-      content = assets.readText(`reference-data/${fileName}`).then<Content>(JSON.parse);
+      content = assets.readText(`reference-data/${fileName}`).then(parse);
       content.catch(() => cache.delete(fileName));
       cache.set(fileName, content);
     }
@@ -26,8 +27,8 @@ function createCachedReader<Content>(): AssetReader<Content> {
   };
 }
 
-const readIndexFile = createCachedReader<ZoneIndex>();
-const readZoneFile = createCachedReader<Zone[]>();
+const readIndexFile = createCachedReader<ZoneIndex>(JSON.parse);
+const readZoneFile = createCachedReader((text) => new BoxIndex<Zone>(JSON.parse(text)));
 
 export function loadZoneIndex(assets: TextAssets): Promise<ZoneIndex> {
   return readIndexFile(assets, ZONE_INDEX_FILE_NAME);
@@ -40,5 +41,5 @@ export async function loadZones(assets: TextAssets, area: BoundingBox): Promise<
   const zonesByCountry = await Promise.all(
     [...countryCodes].map((countryCode) => readZoneFile(assets, getZoneFileName(countryCode))),
   );
-  return zonesByCountry.flatMap((zones) => filterByBox(zones, area));
+  return zonesByCountry.flatMap((zones) => zones.findItems(area));
 }

@@ -12,7 +12,7 @@ import { ZoneDetailSheet } from './ZoneDetailSheet';
 import { ZoneReportView } from './ZoneReportView';
 
 interface ZoneSheetProps {
-  location: Pick<CurrentLocation, 'coordinates' | 'name'>;
+  location: Pick<CurrentLocation, 'coordinates' | 'name' | 'source'>;
   onHeightChange: (height: number) => void;
 }
 
@@ -25,8 +25,9 @@ export function ZoneSheet({ location, onHeightChange }: ZoneSheetProps): ReactNo
   const retry = useRetryZones();
   const [selectedRestriction, setSelectedRestriction] = useState<Restriction | null>(null);
   const statusTitle = t(isError ? 'notChecked' : 'checking');
+  const coordinatesText = formatter.formatCoordinates(location.coordinates);
   // Far from any town, the name is the coordinates.
-  const subtitleParts = new Set([location.name, formatter.formatCoordinates(location.coordinates)]);
+  const subtitleParts = new Set([location.name, coordinatesText]);
 
   return (
     <>
@@ -34,6 +35,8 @@ export function ZoneSheet({ location, onHeightChange }: ZoneSheetProps): ReactNo
         title={report ? getReportTitle(report, formatter) : statusTitle}
         subtitle={[...subtitleParts].join(' · ')}
         onHeightChange={onHeightChange}
+        // A new pin opens the sheet at its first row; a GPS update leaves it where it is.
+        resetKey={location.source === 'gps' ? 'gps' : coordinatesText}
       >
         <LocationNotice />
         {isPending && <SkeletonList rowCount={4} />}
