@@ -1,5 +1,6 @@
-import { IconButton, SearchButton } from '@hoverbook/ui';
+import { IconButton, SearchButton, spacing } from '@hoverbook/ui';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { DisclaimerBanner } from '../../components/DisclaimerBanner';
 import { MapScreen } from '../../components/MapScreen';
 import { useStrings } from '../../i18n/useLocale';
@@ -44,10 +45,10 @@ export function ZonesScreen({ navigation }: ScreenProps<'Zones'>): ReactNode {
         />
       }
       banner={
-        <>
+        <View>
           <DisclaimerBanner />
-          {model.hint && <MapLabel text={model.hint} />}
-        </>
+          <View style={styles.hint}>{model.hint && <MapLabel text={model.hint} />}</View>
+        </View>
       }
       controls={
         <IconButton
@@ -71,3 +72,15 @@ export function ZonesScreen({ navigation }: ScreenProps<'Zones'>): ReactNode {
     </MapScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Outside the layout, so that a hint that comes or goes does not move the camera.
+  hint: {
+    position: 'absolute',
+    top: '100%',
+    left: 0,
+    right: 0,
+    paddingTop: spacing.xs,
+    pointerEvents: 'none',
+  },
+});

@@ -4,14 +4,12 @@ import { BoxIndex } from './box-index';
 
 const corner = fc.integer({ min: -12, max: 12 }).map((quarters) => quarters / 4);
 const size = fc.integer({ min: 0, max: 10 }).map((quarters) => quarters / 4);
-const box = fc
-  .tuple(corner, corner, size, size)
-  .map(([west, south, width, height]) => ({
-    west,
-    south,
-    east: west + width,
-    north: south + height,
-  }));
+const box = fc.tuple(corner, corner, size, size).map(([west, south, width, height]) => ({
+  west,
+  south,
+  east: west + width,
+  north: south + height,
+}));
 
 it('finds the same items as a scan, each once', () => {
   fc.assert(

@@ -9,9 +9,9 @@ interface LayerAppearance {
 }
 
 export const APPEARANCE_BY_LAYER: Record<ZoneLayerId, LayerAppearance> = {
-  aerodrome: { icon: 'airplane', accent: 'red', fillOpacity: 0.1, isDashed: false },
+  aerodrome: { icon: 'airplane', accent: 'red', fillOpacity: 0.12, isDashed: false },
   heliport: { icon: 'helicopter', accent: 'violet', fillOpacity: 0.1, isDashed: false },
-  controlled: { icon: 'radar', accent: 'blue', fillOpacity: 0.07, isDashed: true },
+  controlled: { icon: 'radar', accent: 'blue', fillOpacity: 0.035, isDashed: true },
   restricted: { icon: 'cancel', accent: 'amber', fillOpacity: 0.12, isDashed: false },
   national_park: { icon: 'image-filter-hdr', accent: 'teal', fillOpacity: 0.22, isDashed: false },
   protected: { icon: 'pine-tree', accent: 'green', fillOpacity: 0.14, isDashed: false },

@@ -13,7 +13,7 @@ export const zoneLabelStrings = defineStrings('zoneLabels', {
     'kind.military': 'Restricted military area',
     'kind.temporary': 'Temporarily restricted area',
     'kind.photography': 'Restricted for photography',
-    'kind.air_sports': 'Air sports or model flying area',
+    'kind.air_sports': 'Air sports area',
     'kind.unclassified': 'Restricted area',
     'kind.natura_2000': 'Protected area, Natura 2000',
 
@@ -58,7 +58,7 @@ export const zoneLabelStrings = defineStrings('zoneLabels', {
     'kind.military': 'Zona militar restringida',
     'kind.temporary': 'Zona de restricción temporal',
     'kind.photography': 'Restringida al vuelo fotográfico',
-    'kind.air_sports': 'Deportes aéreos o aeromodelismo',
+    'kind.air_sports': 'Zona de deportes aéreos',
     'kind.unclassified': 'Zona restringida',
     'kind.natura_2000': 'Espacio protegido, Natura 2000',
 

@@ -77,7 +77,7 @@ export const zoneStrings = defineStrings('zones', {
   es: {
     mapLabel: 'Mapa de zonas de vuelo',
     checkMapCentre: 'Comprobar el centro del mapa',
-    search: 'Lugar o coordenadas',
+    search: 'Buscar lugar',
     useGps: 'Comprobar mi ubicación',
     longPressHint: 'Mantén pulsado para comprobar un punto',
     zoomInHint: 'Acerca el mapa para ver todas las zonas',

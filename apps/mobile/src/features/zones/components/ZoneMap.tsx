@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { calculateDistanceM } from '@hoverbook/core/geodesy';
+import { type ReactNode, useState } from 'react';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
 import type { MapMarker, MapViewProps } from '../../../platform/map-view';
 import { useDependencies } from '../../../platform/useDependencies';
@@ -11,6 +12,9 @@ import type { Airfield, ZoneLayerId } from '../zone-map.rules';
 import { QUERY_RADIUS_M } from '../zone-query.rules';
 import { zoneStrings } from '../zones.strings';
 import { AirfieldMarker, MapLabel } from './map-overlays';
+
+/** A shorter GPS movement leaves the camera where the pilot has panned it. */
+const MIN_RECENTER_DISTANCE_M = 500;
 
 interface ZoneMapProps extends Pick<MapViewProps, 'insets' | 'onLongPress' | 'onViewportChange'> {
   location: Pick<CurrentLocation, 'coordinates' | 'source'>;
@@ -33,7 +37,11 @@ export function ZoneMap({
   const { MapView } = useDependencies();
   const { coordinates, source } = location;
   const layers = useZoneLayers(zones, hiddenLayerIds, coordinates);
-  const { west, south, east, north } = createBoxAround(coordinates, QUERY_RADIUS_M);
+
+  const [cameraCenter, setCameraCenter] = useState(coordinates);
+  const maxOffsetM = source === 'gps' ? MIN_RECENTER_DISTANCE_M : 0;
+  if (calculateDistanceM(cameraCenter, coordinates) > maxOffsetM) setCameraCenter(coordinates);
+  const { west, south, east, north } = createBoxAround(cameraCenter, QUERY_RADIUS_M);
   const bounds = { southWest: { lat: south, lon: west }, northEast: { lat: north, lon: east } };
 
   const markers: MapMarker[] = [
@@ -44,7 +52,7 @@ export function ZoneMap({
     })),
     {
       id: 'radius',
-      coordinates: { lat: south, lon: coordinates.lon },
+      coordinates: { lat: coordinates.lat, lon: createBoxAround(coordinates, QUERY_RADIUS_M).west },
       view: <MapLabel text={formatDistance(QUERY_RADIUS_M)} />,
     },
     source === 'gps' ? createPositionMarker(coordinates) : createPinMarker(coordinates),
