@@ -6,8 +6,9 @@ import { EMULATOR_PROJECT_ID } from '../dev/emulator-settings';
 
 /** Returns the Admin SDK on the emulators. Every test starts with no users and no documents. */
 export function setUpAdminEnvironment() {
-  const { FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST } = process.env;
-  if (!FIRESTORE_EMULATOR_HOST || !FIREBASE_AUTH_EMULATOR_HOST) {
+  const firestoreHost = process.env.FIRESTORE_EMULATOR_HOST;
+  const authHost = process.env.FIREBASE_AUTH_EMULATOR_HOST;
+  if (!firestoreHost || !authHost) {
     throw new Error('The emulator hosts are not set. Run "npm run test:emulators".');
   }
   const app = initializeApp({ projectId: EMULATOR_PROJECT_ID });
@@ -15,10 +16,8 @@ export function setUpAdminEnvironment() {
 
   beforeEach(() =>
     Promise.all([
-      axios.delete(
-        `http://${FIRESTORE_EMULATOR_HOST}/${projectPath}/databases/(default)/documents`,
-      ),
-      axios.delete(`http://${FIREBASE_AUTH_EMULATOR_HOST}/${projectPath}/accounts`),
+      axios.delete(`http://${firestoreHost}/${projectPath}/databases/(default)/documents`),
+      axios.delete(`http://${authHost}/${projectPath}/accounts`),
     ]),
   );
   afterAll(() => deleteApp(app));

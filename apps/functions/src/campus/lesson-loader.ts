@@ -30,7 +30,7 @@ const pagesSchema = z.object({
   pages: z.array(z.object({ coursemodule: z.int(), content: z.string() })),
 });
 
-export type LessonDetails = Pick<Lesson, 'content' | 'dueAt'>;
+type LessonDetails = Pick<Lesson, 'content' | 'dueAt'>;
 
 /** Moodle lists the main file of a resource first. */
 function getResourceContent({ contents: [file] }: MoodleModule): LessonContent {

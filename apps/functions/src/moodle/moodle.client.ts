@@ -19,7 +19,7 @@ const siteInfoSchema = z.object({
   userprivateaccesskey: z.string(),
 });
 
-export type SiteInfo = z.infer<typeof siteInfoSchema>;
+type SiteInfo = z.infer<typeof siteInfoSchema>;
 
 interface DownloadOptions {
   query?: Record<string, number>;

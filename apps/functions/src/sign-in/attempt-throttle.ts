@@ -16,7 +16,7 @@ const counterSchema = z.object({
   expiresAt: z.custom<Timestamp>((value) => value instanceof Timestamp),
 });
 
-export interface SignInAttempt {
+interface SignInAttempt {
   username: string;
   callerAddress: string;
   nowMs: number;

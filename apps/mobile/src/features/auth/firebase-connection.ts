@@ -1,7 +1,7 @@
 import { CampusError } from '@hoverbook/core/campus-error';
 import type { FirebaseClients } from './firebase-app';
 
-export type FirebaseInitializer = () => Promise<FirebaseClients>;
+type FirebaseInitializer = () => Promise<FirebaseClients>;
 
 /**
  * The one Firebase app, initialized on first use. Adapters load the SDK with `import()`, so a pilot
