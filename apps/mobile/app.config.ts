@@ -35,7 +35,11 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { ...USAGE_TEXTS.en, CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      ...USAGE_TEXTS.en,
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APPLICATION_ID,

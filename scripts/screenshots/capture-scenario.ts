@@ -64,8 +64,10 @@ async function runScenario(
   for (const variant of variants) {
     const viewport = getViewport(scenario, variant);
     const filePath = path.join(outputDirectory, `${variant.name}.png`);
-    await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme: variant.colorScheme });
+    // react-native-web misses a scheme change that arrives in the same frame as a resize.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.setViewportSize(viewport);
     await callAutomation(page, 'setDeviceLanguage', variant.language);
     await page.screenshot({ path: filePath });
     captures.push({

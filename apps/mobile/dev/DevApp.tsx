@@ -1,6 +1,6 @@
 import { ThemeProvider } from '@hoverbook/ui';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { Appearance, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { App } from '../src/bootstrap/App';
 import { ControlPanel } from './control-panel/ControlPanel';
@@ -15,23 +15,22 @@ interface DevAppProps {
 export function DevApp({ session, buttonPlacement }: DevAppProps): ReactNode {
   const { launchCount, dependencies } = useStore(session.store);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <View style={styles.fill}>
       <View aria-hidden={isPanelOpen} style={styles.fill}>
         <App key={launchCount} dependencies={dependencies} navigationRef={session.navigationRef} />
       </View>
-      <ThemeProvider scheme={scheme}>
-        {isPanelOpen ? (
+      {isPanelOpen ? (
+        <ThemeProvider scheme={Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'}>
           <ControlPanel session={session} onClose={() => setIsPanelOpen(false)} />
-        ) : (
-          <ControlPanelButton
-            modes={session.modes}
-            placement={buttonPlacement}
-            onPress={() => setIsPanelOpen(true)}
-          />
-        )}
-      </ThemeProvider>
+        </ThemeProvider>
+      ) : (
+        <ControlPanelButton
+          modes={session.modes}
+          placement={buttonPlacement}
+          onPress={() => setIsPanelOpen(true)}
+        />
+      )}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@hoverbook/core/geodesy';
 import { type Instant, toEpochMs } from '@hoverbook/core/time';
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { notifyManager } from '@tanstack/react-query';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, cleanupAsync, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 import { State } from 'react-native-gesture-handler';
@@ -40,6 +40,18 @@ let isAppMounted = false;
 
 // With the default timer, a query result would reach React after the enclosing `act` has ended.
 notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
+
+// A query that is cancelled at unmount starts a garbage-collection timer that nothing clears.
+timeoutManager.setTimeoutProvider({
+  setTimeout(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    timer.unref?.();
+    return timer;
+  },
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 afterEach(async () => {
   if (!isAppMounted) return;

@@ -93,8 +93,11 @@ export function PreviewMapContent({
         const { x, y } = map.project(toPosition(coordinates));
         const translate = `calc(${x}px - ${anchor.x * 100}%) calc(${y}px - ${anchor.y * 100}%)`;
         return (
-          <div key={id} style={{ position: 'absolute', top: 0, left: 0, translate }}>
-            <View>{view}</View>
+          <div
+            key={id}
+            style={{ position: 'absolute', top: 0, left: 0, translate, pointerEvents: 'none' }}
+          >
+            <View style={styles.marker}>{view}</View>
           </div>
         );
       })}
@@ -114,5 +117,6 @@ export function PreviewMapContent({
 }
 
 const styles = StyleSheet.create({
+  marker: { pointerEvents: 'box-none' },
   attribution: { position: 'absolute', left: spacing.md, pointerEvents: 'none' },
 });

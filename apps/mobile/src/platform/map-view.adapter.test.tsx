@@ -1,5 +1,6 @@
 import { LineLayer, MapView as NativeMapView, setTelemetryEnabled } from '@rnmapbox/maps';
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { MapViewProps } from './map-view';
 import { createMapView } from './map-view.adapter';
@@ -14,6 +15,12 @@ jest.mock('@rnmapbox/maps', () => ({
     return null;
   },
 }));
+
+// The library's mock omits two events that both native modules define.
+Object.assign(NativeModules.RNMBXModule.EventTypes, {
+  CameraChanged: 'camerachanged',
+  MapLoadingError: 'maploadingerror',
+});
 
 const CENTER = { lat: 40.5, lon: -3.5 };
 const HOSTED_STYLE_URL = 'mapbox://styles/mapbox/outdoors-v12';

@@ -1,8 +1,11 @@
 import { HOUR_MS, MINUTE_MS } from '@hoverbook/core/time';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { createFakeGps } from '../../../dev/fakeGps';
+import { buildDrone, TEST_NOW } from '../../../test/builders';
 import { renderApp, type RenderAppOptions, type RenderedApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/user-actions';
 import type { Database } from '../../storage/database';
+import { droneCollection } from '../drones/drone.schema';
 import { locationSelectionValue } from './location.schema';
 import { savedSiteCollection } from './saved-site.schema';
 
@@ -16,13 +19,17 @@ function seedSite(database: Database) {
   database.getCollection(savedSiteCollection).create(OLIVE_GROVE);
 }
 
+function seedDrone(database: Database) {
+  database.getCollection(droneCollection).save(buildDrone());
+}
+
 function enterQuery(query: string) {
   fireEvent.changeText(screen.getByLabelText('Town or coordinates'), query);
 }
 
 async function selectToledo() {
   enterQuery('toledo');
-  await pressButton(/^Toledo, ES/);
+  await pressButton(/^Toledo, Spain/);
 }
 
 function readPin(app: RenderedApp) {
@@ -155,7 +162,7 @@ describe('choosing a location', () => {
     await app.setMode('assets', 'normal');
     await pressButton('Try again');
 
-    expect(await screen.findByRole('button', { name: /^Toledo, ES/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Toledo, Spain/ })).toBeOnTheScreen();
   });
 });
 
@@ -198,5 +205,49 @@ describe('saved sites', () => {
     await pressButton('Delete');
 
     expect(readSites(app)).toEqual([]);
+  });
+});
+
+describe('the notice on the Before tab', () => {
+  it.each([
+    ['denied', 'Location access is off. Showing Madrid.'],
+    ['failing', 'No GPS position. Showing Madrid.'],
+    ['slow', 'Finding your position. Showing Madrid.'],
+  ] as const)('explains the fallback while GPS is %s', async (gps, expectedText) => {
+    await renderApp({ modes: { gps } });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('warns about an approximate position', async () => {
+    const fix = { lat: 40.5, lon: -3.5, accuracyM: 3000, timestampMs: Date.parse(TEST_NOW) };
+    const gps = { ...createFakeGps(Date.now), getCurrentFix: async () => fix };
+
+    await renderApp({ dependencies: { gps } });
+
+    expect(screen.getByText(/^Your position may be off by 3 km/)).toBeOnTheScreen();
+  });
+});
+
+describe('the location field of a form', () => {
+  const route = { name: 'FlightForm' } as const;
+
+  it('takes a town and leaves the current location unchanged', async () => {
+    const app = await renderApp({ route, seed: seedDrone });
+
+    await pressButton(/^Location/);
+    await selectToledo();
+
+    expect(screen.getByRole('button', { name: /^Location.*Toledo/ })).toBeOnTheScreen();
+    expect(readPin(app)).toBeNull();
+  });
+
+  it('never takes a fallback for the GPS position', async () => {
+    await renderApp({ route, seed: seedDrone, modes: { gps: 'failing' } });
+
+    await pressButton(/^Location/);
+    await pressButton(/^Use my location/);
+
+    expect(await screen.findByText(/^Couldn’t get your position/)).toBeOnTheScreen();
   });
 });

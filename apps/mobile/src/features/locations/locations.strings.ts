@@ -15,7 +15,7 @@ export const locationStrings = defineStrings('locations', {
     reasonNoFix: 'No GPS position.',
     'showing.last-fix': 'Showing your last known position: {{name}}.',
     'showing.last-pin': 'Showing your last pin: {{name}}.',
-    'showing.default': 'Showing {{name}} for now.',
+    'showing.default': 'Showing {{name}}.',
     approximate: 'Your position may be off by {{accuracy}}. Place a pin where you’ll fly.',
     useGps: 'Use my location',
     gpsHint: 'Your phone’s GPS position',
@@ -31,7 +31,7 @@ export const locationStrings = defineStrings('locations', {
     search: 'Town or coordinates',
     noResultsTitle: 'No places found',
     noResultsMessage:
-      'Search covers European towns with over 1,000 people. Try the local or English name, a nearby town, or coordinates.',
+      'Search covers European towns, but not every village. Try a nearby town or coordinates.',
     townsFailed: 'Couldn’t load the list of towns. Coordinates and the map still work.',
     'problem.malformed':
       'Enter latitude, then longitude, such as 40.5712, -3.5310 or 40°34\'16"N 3°31\'52"W.',
@@ -67,7 +67,7 @@ export const locationStrings = defineStrings('locations', {
     reasonNoFix: 'Sin posición GPS.',
     'showing.last-fix': 'Se muestra tu última posición conocida: {{name}}.',
     'showing.last-pin': 'Se muestra tu último marcador: {{name}}.',
-    'showing.default': 'De momento se muestra {{name}}.',
+    'showing.default': 'Se muestra {{name}}.',
     approximate: 'Tu posición puede tener un error de {{accuracy}}. Marca dónde vas a volar.',
     useGps: 'Usar mi ubicación',
     gpsHint: 'El GPS de tu teléfono',
@@ -84,7 +84,7 @@ export const locationStrings = defineStrings('locations', {
     search: 'Localidad o coordenadas',
     noResultsTitle: 'No hay resultados',
     noResultsMessage:
-      'La búsqueda incluye localidades europeas de más de 1000 habitantes. Prueba con el nombre local o en inglés, una localidad cercana o unas coordenadas.',
+      'La búsqueda incluye localidades europeas, pero no todos los pueblos. Prueba con una cercana o con coordenadas.',
     townsFailed:
       'No se ha podido cargar la lista de localidades. Puedes usar coordenadas o el mapa.',
     'problem.malformed':

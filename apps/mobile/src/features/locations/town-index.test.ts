@@ -3,6 +3,7 @@ import { TownIndex } from './town-index';
 const towns = new TownIndex([
   ['Madrid', 'ES', 40.4165, -3.7026, 3_255_944],
   ['Łódź', 'PL', 51.75, 19.4667, 768_755],
+  ['Lisbon', 'PT', 38.7167, -9.1333, 517_802],
   ["L'Hospitalet de Llobregat", 'ES', 41.3597, 2.1003, 257_038],
   ['Alcalá de Henares', 'ES', 40.482, -3.36, 204_574],
   ['Las Rozas de Madrid', 'ES', 40.4929, -3.8737, 86_340],
@@ -19,6 +20,7 @@ function searchNames(query: string, maxCount = 10) {
 describe('search', () => {
   it.each([
     ['COBENA', 'Cobeña'],
+    ['lisboa', 'Lisboa'],
     ['lodz', 'Łódź'],
     ['st polten', 'St. Pölten'],
     ['l’hospitalet', "L'Hospitalet de Llobregat"],

@@ -6,6 +6,7 @@ import {
 } from '@hoverbook/core/geodesy';
 import type { TownRow } from '@hoverbook/core/reference-asset';
 import { normalizeSearchText } from '@hoverbook/core/text';
+import { ALIASES_BY_TOWN_NAME } from './town-aliases';
 
 export interface Town extends Coordinates {
   name: string;
@@ -13,6 +14,8 @@ export interface Town extends Coordinates {
 }
 
 interface NameIndex {
+  /** The rows of the towns, each followed by a copy for every alias. */
+  rows: TownRow[];
   /** Every normalized name in row order, each with a line feed on both sides. */
   text: string;
   /** The offset in `text` of the line feed before each name. */
@@ -39,13 +42,29 @@ function normalizeTownText(text: string): string {
     .replace(/ ?[-'’.,/()][-'’.,/() ]*/g, ' ');
 }
 
-function buildNameIndex(rows: readonly TownRow[]): NameIndex {
+function addAliasRows(townRows: readonly TownRow[]): TownRow[] {
+  const unusedAliases = new Map(Object.entries(ALIASES_BY_TOWN_NAME));
+  const rows: TownRow[] = [];
+  for (const row of townRows) {
+    rows.push(row);
+    const aliases = unusedAliases.get(row[0]);
+    if (!aliases) continue;
+    const [name, ...fields] = row;
+    for (const alias of aliases) rows.push([alias, ...fields]);
+    // An alias belongs only to the most populous town of that name.
+    unusedAliases.delete(name);
+  }
+  return rows;
+}
+
+function buildNameIndex(townRows: readonly TownRow[]): NameIndex {
+  const rows = addAliasRows(townRows);
   const text = `\n${normalizeTownText(rows.map((row) => row[0]).join('\n'))}\n`;
   const offsets: number[] = [];
   for (let offset = 0; offsets.length < rows.length; offset = text.indexOf('\n', offset + 1)) {
     offsets.push(offset);
   }
-  return { text, offsets };
+  return { rows, text, offsets };
 }
 
 /** Returns the index of the last entry of `offsets` that is at most `offset`. */
@@ -77,7 +96,7 @@ export class TownIndex {
   search(query: string, maxCount: number): Town[] {
     const terms = normalizeTownText(query).split(/\s+/).filter(Boolean);
     if (terms.length === 0) return [];
-    const { text, offsets } = (this.nameIndex ??= buildNameIndex(this.rows));
+    const { rows, text, offsets } = (this.nameIndex ??= buildNameIndex(this.rows));
     const phrase = terms.join(' ');
     const longestTerm = terms.reduce((longest, term) =>
       term.length > longest.length ? term : longest,
@@ -94,7 +113,7 @@ export class TownIndex {
       let offset = text.indexOf(pattern);
       while (offset !== -1 && matchingRows.size < maxCount) {
         const rowIndex = findRowIndex(offsets, offset);
-        const row = this.rows[rowIndex];
+        const row = rows[rowIndex];
         const words = text.slice(offsets[rowIndex], offsets[rowIndex + 1]).replace('\n', ' ');
         if (row && terms.every((term) => words.includes(` ${term}`))) matchingRows.add(row);
         offset = text.indexOf(pattern, offset + 1);

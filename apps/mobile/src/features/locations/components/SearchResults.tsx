@@ -6,6 +6,7 @@ import { commonStrings } from '../../../i18n/common.strings';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
 import { useRecords } from '../../../storage/useDatabase';
 import { parseCoordinateText } from '../coordinate-text.rules';
+import { getCountryName } from '../country-names';
 import { locationStrings } from '../locations.strings';
 import { savedSiteCollection } from '../saved-site.schema';
 import { useTownIndex } from '../towns.store';
@@ -29,7 +30,7 @@ export function SearchResults({
 }: SearchResultsProps): ReactNode {
   const t = useStrings(locationStrings);
   const tCommon = useStrings(commonStrings);
-  const { formatCoordinates } = useFormatter();
+  const { formatCoordinates, language } = useFormatter();
   const townsQuery = useTownIndex();
 
   const parseResult = parseCoordinateText(query);
@@ -71,7 +72,7 @@ export function SearchResults({
               kind="town"
               place={town}
               origin={origin}
-              description={town.countryCode}
+              description={getCountryName(town.countryCode, language)}
               onPress={() => onSelect(town, town.name)}
             />
           ))}
