@@ -77,7 +77,6 @@ export function AssessmentPickerSheet({
               key={kind}
               variant="tint"
               size="small"
-              icon="plus"
               label={t(`create.${kind}`)}
               onPress={() => createAssessment(kind)}
             />

@@ -2,7 +2,7 @@ import type { Hazard, RiskLevel, RiskRating } from './hazard.schema';
 
 /** In order of increasing risk. */
 export const RISK_BANDS = ['acceptable', 'tolerable', 'intolerable'] as const;
-export type RiskBand = (typeof RISK_BANDS)[number];
+type RiskBand = (typeof RISK_BANDS)[number];
 
 export const TONE_BY_BAND = {
   acceptable: 'success',

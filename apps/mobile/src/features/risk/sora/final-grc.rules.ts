@@ -22,7 +22,7 @@ export interface FinalGrc {
   unusedPoints: number;
 }
 
-export type MitigationConflict =
+type MitigationConflict =
   | { field: 'm1a'; code: 'sheltering_over_assembly' }
   | { field: 'm1b'; code: 'restrictions_with_medium_sheltering' };
 

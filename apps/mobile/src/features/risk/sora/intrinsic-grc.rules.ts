@@ -44,7 +44,7 @@ export interface IntrinsicGrc {
 }
 
 /** Why the iGRC table gives no result, with the answer that causes it. */
-export type ScopeViolation =
+type ScopeViolation =
   | { field: 'payload'; code: 'certified_payload' }
   | { field: 'aircraftType'; code: 'lighter_than_air' }
   | { field: 'dimensionM'; code: 'dimension_above_table' }

@@ -32,7 +32,7 @@ const OBJECTIVE_TABLE = [
   { id: '24', codes: ['N', 'N', 'M', 'H', 'H', 'H'] },
 ] as const;
 
-export interface SafetyObjective {
+interface SafetyObjective {
   id: (typeof OBJECTIVE_TABLE)[number]['id'];
   robustness: (typeof ROBUSTNESS_BY_CODE)[keyof typeof ROBUSTNESS_BY_CODE];
 }

@@ -35,7 +35,7 @@ interface AnswerText {
   detail?: string;
 }
 
-export interface AnswerSection {
+interface AnswerSection {
   step: SoraStep;
   title: string;
   rows: (AnswerText & { field: SoraField; label: string })[];

@@ -26,7 +26,7 @@ import { soraWizardStrings } from './sora-wizard.strings';
 const MAX_AIRCRAFT_NAME_LENGTH = 120;
 const MAX_FREE_TEXT_LENGTH = 2000;
 
-export type SoraFormField = SoraField | 'name';
+type SoraFormField = SoraField | 'name';
 
 export interface FieldIssue {
   field: SoraFormField;
@@ -35,7 +35,7 @@ export interface FieldIssue {
   message: string;
 }
 
-export interface SoraFormState {
+interface SoraFormState {
   evaluation: SoraEvaluation;
   /** The issues of all steps. Use `listStepIssues` for those that block one step. */
   issues: FieldIssue[];

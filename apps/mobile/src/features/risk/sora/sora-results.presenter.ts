@@ -27,7 +27,7 @@ interface Explanation {
   isOutOfScope?: boolean;
 }
 
-export interface ResultDescription extends Explanation {
+interface ResultDescription extends Explanation {
   name: ResultName;
   label: string;
   /** The section of AMC1 to Article 11 that defines the result. */
