@@ -44,7 +44,10 @@ export function createTranslator<Key extends string>(
   language: Language,
 ): Translate<StringTable<Key>> {
   const translate = i18n.getFixedT(language, table.namespace);
+  const textByKey: Record<string, string> = table.textByLanguage[language];
   return (key: string, parameters) => {
+    // Most text is static, and a lookup through i18next costs far more than a property read.
+    if (!parameters) return textByKey[key] ?? key;
     const count = typeof parameters?.count === 'number' ? parameters.count : undefined;
     // `replace` keeps parameter names from colliding with i18next's option names.
     return translate(key, { count, replace: parameters });

@@ -7,6 +7,7 @@ import { useFormatter, useStrings } from '../../i18n/useLocale';
 import { getDeviceTimeZone } from '../../platform/device-time-zone';
 import type { FileReadHandle } from '../../platform/file-store';
 import { useDependencies } from '../../platform/useDependencies';
+import { useScreenAwake } from '../../platform/useScreenAwake';
 import { useDatabase } from '../../storage/useDatabase';
 import { flightCollection } from '../flights/flight.schema';
 import { exportBackup } from './backup-export.service';
@@ -46,6 +47,7 @@ export function useBackupFileScreen(): BackupFileViewModel {
   const controllerRef = useRef<AbortController | null>(null);
   const cancelOperation = (): void => controllerRef.current?.abort();
 
+  useScreenAwake(progress !== null);
   // Going back leads to "Delete local data", which must not run before the file is complete.
   usePreventRemove(progress !== null, () => playHaptic('warning'));
 
