@@ -17,7 +17,7 @@ function createPointScenario(
     async steps(page, preview) {
       await preview.longPressMap(point);
       await page.getByText(point.lat.toFixed(4)).waitFor();
-      await page.getByText('What was checked').waitFor();
+      await page.getByText('Data coverage').waitFor();
       await steps?.(page, preview);
     },
   };

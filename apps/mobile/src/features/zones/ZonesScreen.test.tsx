@@ -67,7 +67,7 @@ describe('the list', () => {
     await app.setMode('assets', 'normal');
     await pressButton('Try again');
 
-    expect(await screen.findByText('What was checked')).toBeOnTheScreen();
+    expect(await screen.findByText('Data coverage')).toBeOnTheScreen();
   });
 });
 
@@ -95,7 +95,7 @@ describe('an empty list', () => {
     expect(
       screen.getByText('Not checked: NOTAMs, urban and infrastructure zones.'),
     ).toBeOnTheScreen();
-    expect(screen.getByText(/^Data of 26 Nov 2026/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Data from 26 Nov 2026/)).toBeOnTheScreen();
   });
 
   it('links to the official map', async () => {

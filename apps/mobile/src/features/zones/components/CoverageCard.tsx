@@ -20,7 +20,7 @@ function CoverageLine({ icon, iconColor, text }: CoverageLineProps): ReactNode {
   return (
     <Row align="flex-start">
       <Icon name={icon} size={20} color={iconColor} />
-      <Text variant="callout" color="secondary" fill>
+      <Text variant="callout" weight="regular" color="secondary" fill>
         {text}
       </Text>
     </Row>

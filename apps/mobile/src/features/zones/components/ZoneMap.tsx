@@ -1,5 +1,6 @@
 import { calculateDistanceM } from '@hoverbook/core/geodesy';
 import { type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
 import type { MapMarker, MapViewProps } from '../../../platform/map-view';
 import { useDependencies } from '../../../platform/useDependencies';
@@ -8,7 +9,7 @@ import type { CurrentLocation } from '../../locations/useCurrentLocation';
 import { createBoxAround } from '../bounding-box';
 import { useZoneLayers } from '../useZoneLayers';
 import type { Zone } from '../zone';
-import type { Airfield, ZoneLayerId } from '../zone-map.rules';
+import { type Airfield, calculateRadiusZoom, type ZoneLayerId } from '../zone-map.rules';
 import { QUERY_RADIUS_M } from '../zone-query.rules';
 import { zoneStrings } from '../zones.strings';
 import { AirfieldMarker, MapLabel } from './map-overlays';
@@ -41,8 +42,8 @@ export function ZoneMap({
   const [cameraCenter, setCameraCenter] = useState(coordinates);
   const maxOffsetM = source === 'gps' ? MIN_RECENTER_DISTANCE_M : 0;
   if (calculateDistanceM(cameraCenter, coordinates) > maxOffsetM) setCameraCenter(coordinates);
-  const { west, south, east, north } = createBoxAround(cameraCenter, QUERY_RADIUS_M);
-  const bounds = { southWest: { lat: south, lon: west }, northEast: { lat: north, lon: east } };
+  // A fixed zoom: fitting the radius above an expanded sheet would zoom out to a whole country.
+  const zoom = calculateRadiusZoom(cameraCenter, useWindowDimensions().height);
 
   const markers: MapMarker[] = [
     ...airfields.map(({ id, type, position }) => ({
@@ -63,7 +64,7 @@ export function ZoneMap({
       {...mapProps}
       accessibilityLabel={t('mapLabel')}
       longPressLabel={t('checkMapCentre')}
-      camera={{ bounds, revision: cameraRevision }}
+      camera={{ center: cameraCenter, zoom, revision: cameraRevision }}
       layers={layers}
       markers={markers}
     />
