@@ -105,6 +105,11 @@ export const scenarios: Scenario[] = [
   createImportScenario('import-flight-picker', createTruncatedRecord, /^Add to/),
   createImportScenario('import-batch', createBatch),
   createImportScenario('import-saved', createBatch, /^Save/),
+  {
+    name: 'import-saved-flight',
+    sampleData,
+    route: { name: 'FlightDetail', params: { flightId: 'sample-flight-0' } },
+  },
   createReplayScenario('replay-track', 0, { sampleData, steps: scrubCharts }),
   createReplayScenario('replay-long-name', 0, {
     sampleData: [...sampleData, 'loadLongNamesSample'],

@@ -32,7 +32,7 @@ export interface ImportChoice {
   isDistinct?: boolean;
 }
 
-export interface ImportContext {
+interface ImportContext {
   logs: readonly LogInput[];
   flights: readonly FlightInput[];
   drones: readonly Drone[];

@@ -7,7 +7,7 @@ const DISTANCE_STEP_S = 1;
 /** Subtitle positions can have 4 decimals, a resolution of 11 m. */
 const SUBTITLE_DISTANCE_STEP_S = 4;
 
-export interface LogSummary extends LogTotals {
+interface LogSummary extends LogTotals {
   batteryStartPct: number | null;
   batteryEndPct: number | null;
 }

@@ -4,7 +4,7 @@ const CRC_POLYNOMIAL = 0x95ac9329ac4bc9b5n;
 const SEED_MULTIPLIER = 0x123456789abcdef0n;
 
 /** Returns byte `index` of the repeating XOR mask for a record `type` and `seed`. */
-export type MaskLookup = (type: number, seed: number, index: number) => number;
+type MaskLookup = (type: number, seed: number, index: number) => number;
 
 /** For each byte value, stores the CRC register that results from shifting out 8 bytes. */
 function createCrcTable(getRegister: (value: bigint) => bigint): Uint8Array {

@@ -12,7 +12,7 @@ const FIRST_ENCRYPTED_VERSION = 13;
 /** In a complete file, the samples end within a second of the stated duration. */
 const DURATION_TOLERANCE_S = 2;
 
-export interface BinaryPrefix {
+interface BinaryPrefix {
   version: number;
   /** Up to version 11, the offset of the details block, which follows the records. */
   sectionOffset: number;

@@ -35,7 +35,7 @@ export interface Replay {
   isSpeedEstimated: boolean;
 }
 
-export interface TrackPosition {
+interface TrackPosition {
   coordinates: Coordinates;
   /** The recorded heading, or else the direction of travel. */
   headingDeg: number | null;

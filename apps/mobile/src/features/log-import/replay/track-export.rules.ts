@@ -3,7 +3,7 @@ import { type Html, renderHtml } from '../../../export/html';
 import type { LogImport } from '../log-import.schema';
 import type { GpsSample } from '../parsers/log-sample';
 
-export interface ExportedTrack extends Pick<LogImport, 'startAt' | 'altitudeReference'> {
+interface ExportedTrack extends Pick<LogImport, 'startAt' | 'altitudeReference'> {
   name: string;
   fixes: readonly GpsSample[];
 }
