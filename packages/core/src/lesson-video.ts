@@ -71,7 +71,7 @@ export function createPlainVideo(url: string): PlayableVideo {
   return { status: 'playable', url, questions: [], captions: [], seekRestriction: 'none' };
 }
 
-export interface AnswerScore {
+interface AnswerScore {
   score: number;
   maxScore: number;
   isCorrect: boolean;

@@ -2,14 +2,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { ScreenOverlayScope } from '../components/ScreenOverlayScope';
 import { TabBarInsetContext } from '../components/TabScreen';
+import { CampusScreen } from '../features/campus/CampusScreen';
 import { FlightScreen } from '../features/flight-mode/FlightScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { LogbookScreen } from '../features/logbook/LogbookScreen';
 import { MoreScreen } from '../features/more/MoreScreen';
 import type { TabRoutes } from '../navigation/routes';
 import { AppTabBar, useCoveredHeight } from './AppTabBar';
-
-const CampusScreen = (): ReactNode => null;
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

@@ -29,6 +29,11 @@ export async function signIn(context: SessionContext, credentials: Credentials):
     await context.auth.signOut();
     throw error;
   }
+  // Repeats the requests that failed while the session was expired.
+  void context.queryClient.resetQueries({
+    queryKey: [ACCOUNT_QUERY_KEY],
+    predicate: (query) => query.state.status === 'error',
+  });
 }
 
 /** Removes the session, its credential and all campus data. The pilot's records stay. */

@@ -1,0 +1,26 @@
+import type { Lesson } from '@hoverbook/core/course';
+import { Badge, Row, Stack, Text } from '@hoverbook/ui';
+import type { ReactNode } from 'react';
+import { useStrings } from '../../../i18n/useLocale';
+import { campusStrings } from '../campus.strings';
+import { useReadOnlyReason } from '../useCampusSync';
+import { ICON_BY_CONTENT_KIND } from './LessonRow';
+import { SyncNotice } from './SyncNotice';
+
+export function LessonHeading({ lesson }: { lesson: Lesson }): ReactNode {
+  const t = useStrings(campusStrings);
+  const readOnlyReason = useReadOnlyReason();
+  const { kind } = lesson.content;
+  return (
+    <Stack>
+      <SyncNotice failure={readOnlyReason} />
+      <Row wrap>
+        <Badge tone="brand" icon={ICON_BY_CONTENT_KIND[kind]} label={t(`kind.${kind}`)} />
+        {lesson.done && <Badge tone="success" icon="check" label={t('done')} />}
+      </Row>
+      <Text role="heading" variant="title">
+        {lesson.title}
+      </Text>
+    </Stack>
+  );
+}
