@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@hoverbook/core/time';
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { droneCollection } from '../../src/features/drones/drone.schema';
 import { flightCollection } from '../../src/features/flights/flight.schema';
 import { buildDrone, TEST_NOW } from '../builders';

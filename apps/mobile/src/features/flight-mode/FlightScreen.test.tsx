@@ -190,7 +190,7 @@ describe('closing', () => {
     app.device.pickedWallClockMs = Date.parse('2027-02-16T10:11:00Z');
 
     await pressButton(/^Landing, time/);
-    await pressButton('Done');
+    await pressButton(/^done$/i);
     await pressButton('Save flight');
 
     expect(readFlights(app)).toMatchObject([{ status: 'completed', durationMin: 30 }]);

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hoverbook/core/time';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildDrone, buildFlight, buildWeatherSnapshot } from '../../../test/builders';
 import { buildForecastSource } from '../../../test/forecast-builders';
 import { renderApp } from '../../../test/renderApp';

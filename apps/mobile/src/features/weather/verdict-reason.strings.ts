@@ -76,7 +76,7 @@ export const verdictReasonStrings = defineStrings('verdictReason', {
     'cause.heat': 'calor',
     'cause.kp': 'Kp alto',
     'cause.kpMissing': 'Kp sin comprobar',
-    'cause.overLimit': '{{causes}} por encima del límite',
+    'cause.overLimit': '{{causes}} fuera de límites',
     'cause.nearLimit': '{{causes}} cerca del límite',
     withinLimits: 'Todo lo comprobado está dentro de los límites de tu {{drone}}.',
     overLimit_one: '{{subjects}} supera el límite de tu {{drone}}.',

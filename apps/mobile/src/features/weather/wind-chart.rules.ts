@@ -20,6 +20,8 @@ interface WindChartLayout {
   pathByFactor: Record<WindFactor, string>;
   labeledHours: HourAssessment[];
   nightPeriods: Period[];
+  /** The side with the weaker gusts, where the lines are least likely to cross a label. */
+  limitLabelAnchor: 'start' | 'end';
 }
 
 export function findPeakKmh(hours: readonly HourAssessment[], factor: WindFactor): number | null {
@@ -63,12 +65,16 @@ export function layOutWindChart(
     return generatePath(points) ?? '';
   }
 
+  const sideHourCount = Math.ceil(hours.length / 2);
+  const startPeakKmh = findPeakKmh(hours.slice(0, sideHourCount), 'gust') ?? 0;
+  const endPeakKmh = findPeakKmh(hours.slice(-sideHourCount), 'gust') ?? 0;
   const labelStep = Math.ceil(hours.length / MAX_HOUR_LABEL_COUNT);
   return {
     toX,
     toY,
     pathByFactor: { wind: createPath('wind'), gust: createPath('gust') },
     labeledHours: hours.filter((_, index) => index % labelStep === 0),
+    limitLabelAnchor: endPeakKmh < startPeakKmh ? 'end' : 'start',
     nightPeriods: mergeConsecutiveHours(hours.filter(({ hour }) => hour.isNight)),
   };
 }

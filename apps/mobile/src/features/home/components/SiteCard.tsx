@@ -10,6 +10,8 @@ import type { OutlookState } from '../../weather/useOutlook';
 import { ZoneLine } from '../../zones/ZoneLine';
 import { homeStrings } from '../home.strings';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface SiteCardProps {
   name: string;
   coordinates: Coordinates;
@@ -22,7 +24,8 @@ export function SiteCard({ name, coordinates, heightM, weather }: SiteCardProps)
   const t = useStrings(homeStrings);
   const formatter = useFormatter();
   const navigation = useAppNavigation();
-  const site = t('site', { name, height: formatter.height.format(heightM) });
+  const height = formatter.height.format(heightM).replace(' ', NO_BREAK_SPACE);
+  const site = t('site', { name, height });
   return (
     <Card>
       <Row justify="space-between" style={styles.header}>

@@ -15,6 +15,7 @@ const TIME_AXIS_HEIGHT = 18;
 const SPEED_AXIS_WIDTH = 22;
 const SPEED_TICK_COUNT = 3;
 const LABEL_FONT = { fontFamily: fontFamilies.medium, fontSize: 11 };
+const LABEL_INSET = 6;
 const LABEL_ABOVE_OFFSET = -5;
 const LABEL_BELOW_OFFSET = 13;
 
@@ -44,7 +45,7 @@ export function WindChart({ outlook, day }: { outlook: Outlook; day: OutlookDay 
   const estimatedWidth = useWindowDimensions().width - 2 * (spacing.gutter + spacing.lg);
   const [width, setWidth] = useState(estimatedWidth);
   const plotWidth = Math.max(0, width - SPEED_AXIS_WIDTH);
-  const { toX, toY, pathByFactor, labeledHours, nightPeriods } = layOutWindChart(
+  const { toX, toY, pathByFactor, labeledHours, nightPeriods, limitLabelAnchor } = layOutWindChart(
     day.hours,
     outlook.limits,
     { width: plotWidth, height: PLOT_HEIGHT },
@@ -118,7 +119,8 @@ export function WindChart({ outlook, day }: { outlook: Outlook; day: OutlookDay 
               strokeDasharray="4 4"
             />
             <SvgText
-              x={6}
+              x={limitLabelAnchor === 'start' ? LABEL_INSET : plotWidth - LABEL_INSET}
+              textAnchor={limitLabelAnchor}
               y={toY(speedKmh) + labelOffset}
               fill={colors.danger.text}
               {...LABEL_FONT}
