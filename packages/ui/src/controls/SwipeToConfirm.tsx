@@ -23,6 +23,15 @@ const CONFIRM_FRACTION = 0.75;
 /** A second confirmation within this interval is ignored. */
 const COOLDOWN_MS = 800;
 
+function createThrottle(): (action: () => void) => void {
+  let lastRunMs = -Infinity;
+  return (action) => {
+    if (Math.abs(Date.now() - lastRunMs) < COOLDOWN_MS) return;
+    lastRunMs = Date.now();
+    action();
+  };
+}
+
 interface SwipeToConfirmProps {
   label: string;
   onConfirm: () => void;
@@ -44,14 +53,13 @@ export function SwipeToConfirm({
   const [trackWidth, setTrackWidth] = useState(windowWidth - 2 * spacing.gutter);
   const maxOffset = Math.max(1, trackWidth - THUMB_SIZE - 2 * TRACK_PADDING);
   const offset = useSharedValue(0);
-  const confirmedAtMs = useSharedValue(-Infinity);
+  const [runThrottled] = useState(createThrottle);
 
   function confirmOnce(): void {
-    const nowMs = Date.now();
-    if (Math.abs(nowMs - confirmedAtMs.get()) < COOLDOWN_MS) return;
-    confirmedAtMs.set(nowMs);
-    playHaptic('impact');
-    onConfirm();
+    runThrottled(() => {
+      playHaptic('impact');
+      onConfirm();
+    });
   }
 
   const pan = Gesture.Pan()
