@@ -15,7 +15,6 @@ export interface CaptureOptions {
   context: BrowserContext;
   previewUrl: string;
   variants: readonly Variant[];
-  deviceScaleFactor: number;
 }
 
 export interface Capture {

@@ -1,3 +1,6 @@
+// React captures a stack for every element in development, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
+
 require('react-native-reanimated').setUpTests();
 
 // MMKV mocks itself under Jest, but imports Nitro first.

@@ -2,6 +2,7 @@ import {
   Callout,
   defineStyles,
   IconButton,
+  type IconName,
   ListCard,
   ListRow,
   Row,
@@ -9,6 +10,7 @@ import {
   spacing,
   SwitchRow,
   Text,
+  type Tone,
 } from '@hoverbook/ui';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -17,6 +19,42 @@ import { useStore } from 'zustand';
 import { SAMPLE_ACCOUNT } from '../../../functions/dev/sample-campus/sample-account';
 import type { DevSession } from '../dev-session';
 import { FakeModeList } from './FakeModeList';
+
+interface PanelAction {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  subtitle: string;
+  execute: (session: DevSession) => unknown;
+}
+
+const ACTIONS: PanelAction[] = [
+  {
+    icon: 'database-plus',
+    title: 'Load sample data',
+    subtitle: 'Drones, flights, sites and reports',
+    execute: (session) => session.loadSamples(['default']),
+  },
+  {
+    icon: 'file-import',
+    title: 'Import sample flight records',
+    subtitle: 'Then tap Choose files',
+    execute: (session) => session.offerSampleLogs(),
+  },
+  {
+    icon: 'restart',
+    title: 'Restart the app',
+    subtitle: 'Keeps everything that is saved',
+    execute: (session) => session.restartApp(),
+  },
+  {
+    icon: 'delete',
+    tone: 'danger',
+    title: 'Clear all data',
+    subtitle: 'Back to a fresh install',
+    execute: (session) => session.clearData(),
+  },
+];
 
 interface ControlPanelProps {
   session: DevSession;
@@ -30,10 +68,10 @@ export function ControlPanel({ session, onClose }: ControlPanelProps): ReactNode
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  async function runAction(action: () => unknown): Promise<void> {
+  async function runAction(execute: PanelAction['execute']): Promise<void> {
     setIsBusy(true);
     try {
-      await action();
+      await execute(session);
       onClose();
     } catch (error) {
       setErrorMessage(String(error));
@@ -58,38 +96,15 @@ export function ControlPanel({ session, onClose }: ControlPanelProps): ReactNode
       >
         {errorMessage && <Callout tone="danger" message={errorMessage} />}
         <ListCard>
-          <ListRow
-            icon="database-plus"
-            tone="brand"
-            title="Load sample data"
-            subtitle="Drones, flights, sites and reports"
-            isDisabled={isBusy}
-            onPress={() => runAction(() => session.loadSamples(['default']))}
-          />
-          <ListRow
-            icon="file-import"
-            tone="brand"
-            title="Import sample flight records"
-            subtitle="Then tap Choose files"
-            isDisabled={isBusy}
-            onPress={() => runAction(session.offerSampleLogs)}
-          />
-          <ListRow
-            icon="restart"
-            tone="brand"
-            title="Restart the app"
-            subtitle="Keeps everything that is saved"
-            isDisabled={isBusy}
-            onPress={() => runAction(session.restartApp)}
-          />
-          <ListRow
-            icon="delete"
-            tone="danger"
-            title="Clear all data"
-            subtitle="Back to a fresh install"
-            isDisabled={isBusy}
-            onPress={() => runAction(session.clearData)}
-          />
+          {ACTIONS.map(({ execute, ...rowProps }) => (
+            <ListRow
+              key={rowProps.title}
+              tone="brand"
+              {...rowProps}
+              isDisabled={isBusy}
+              onPress={() => runAction(execute)}
+            />
+          ))}
         </ListCard>
         <Callout
           tone="brand"

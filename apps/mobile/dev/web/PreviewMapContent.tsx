@@ -40,9 +40,6 @@ export function PreviewMapContent({
       },
     }),
   );
-  const refitCamera = useEffectEvent(() => {
-    if (!hasUserMovedRef.current) moveCamera();
-  });
 
   function moveCamera(): void {
     const padding = getCameraPadding(insets);
@@ -56,6 +53,10 @@ export function PreviewMapContent({
       map.fitBounds([toPosition(southWest), toPosition(northEast)], { duration, linear: true });
     }
   }
+
+  const refitCamera = useEffectEvent(() => {
+    if (!hasUserMovedRef.current) moveCamera();
+  });
 
   useEffect(() => {
     const stopListeningForPresses = listenForPresses(

@@ -13,6 +13,11 @@ export interface Town extends Coordinates {
   countryCode: string;
 }
 
+interface NearestTown {
+  town: Town;
+  distanceM: number;
+}
+
 interface NameIndex {
   /** The rows of the towns, each followed by a copy for every alias. */
   rows: TownRow[];
@@ -122,23 +127,20 @@ export class TownIndex {
     return [...matchingRows].map(toTown);
   }
 
-  findNearest(point: Coordinates, maxDistanceM: number): { town: Town; distanceM: number } | null {
-    const { lat, lon } = point;
-    const lonScale = Math.cos(lat * RADIANS_PER_DEGREE);
-    let nearestDistanceDeg = maxDistanceM / METRES_PER_DEGREE;
-    let nearestRow: TownRow | undefined;
+  findNearest(point: Coordinates, maxDistanceM: number): NearestTown | null {
+    const latRadiusDeg = maxDistanceM / METRES_PER_DEGREE;
+    const lonRadiusDeg = latRadiusDeg / Math.cos(point.lat * RADIANS_PER_DEGREE);
+    const [south, north] = [point.lat - latRadiusDeg, point.lat + latRadiusDeg];
+    const [west, east] = [point.lon - lonRadiusDeg, point.lon + lonRadiusDeg];
+    const candidateRows = this.rows.filter(
+      (row) => row[2] >= south && row[2] <= north && row[3] >= west && row[3] <= east,
+    );
 
-    for (const row of this.rows) {
-      const deltaLat = row[2] - lat;
-      if (deltaLat > nearestDistanceDeg || deltaLat < -nearestDistanceDeg) continue;
-      const distanceDeg = Math.hypot(deltaLat, (row[3] - lon) * lonScale);
-      if (distanceDeg < nearestDistanceDeg) {
-        nearestDistanceDeg = distanceDeg;
-        nearestRow = row;
-      }
+    let nearest: NearestTown | null = null;
+    for (const town of candidateRows.map(toTown)) {
+      const distanceM = calculateDistanceM(point, town);
+      if (distanceM < (nearest?.distanceM ?? maxDistanceM)) nearest = { town, distanceM };
     }
-    if (!nearestRow) return null;
-    const town = toTown(nearestRow);
-    return { town, distanceM: calculateDistanceM(point, town) };
+    return nearest;
   }
 }
