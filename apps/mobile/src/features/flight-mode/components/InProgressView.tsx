@@ -10,6 +10,7 @@ import { useDatabase, useRecord } from '../../../storage/useDatabase';
 import { droneCollection } from '../../drones/drone.schema';
 import type { Flight } from '../../flights/flight.schema';
 import { flightStrings } from '../../flights/flights.strings';
+import { TrafficRow } from '../../traffic/TrafficRow';
 import { useFlightHeight } from '../../weather/flight-height.store';
 import { useOutlook } from '../../weather/useOutlook';
 import { WeatherCredit } from '../../weather/WeatherCredit';
@@ -82,13 +83,14 @@ export function InProgressView({ flight }: { flight: Flight }): ReactNode {
       }
     >
       <FlightTimer flight={flight} droneName={drone?.name ?? tFlight('unknownDrone')} />
-      <StartWeatherCard flight={flight} />
       {isAirborne && site && (
         <ListCard>
+          <TrafficRow site={site} siteName={flight.placeName} />
           <WeatherRow state={weather} />
           <ZonesRow snapshot={flight.zoneSnapshot} isLoading={zoneCheck.status === 'loading'} />
         </ListCard>
       )}
+      <StartWeatherCard flight={flight} />
       {(flight.weatherSnapshot ?? weather.outlook) && <WeatherCredit isCentered />}
     </TabScreen>
   );
