@@ -6,7 +6,7 @@ const PAPER_HEIGHT_PX = 1122;
 export const PAGE_HEIGHT_PX = Math.floor(PAPER_HEIGHT_PX * 0.9);
 export const PAGE_MARGIN_PX = 48;
 export const PAGE_HEADER_HEIGHT_PX = 52;
-export const PAGE_FOOTER_HEIGHT_PX = 40;
+export const PAGE_FOOTER_HEIGHT_PX = 42;
 
 export const BODY_WIDTH_PX = PAPER_WIDTH_PX - 2 * PAGE_MARGIN_PX;
 export const BODY_HEIGHT_PX =
