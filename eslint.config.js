@@ -11,8 +11,8 @@ const FEATURE_LAYERS = [
   ['home', 'flight-mode', 'logbook', 'campus'],
   ['backup-file', 'cloud-backup', 'flight-deletion', 'flight-documents'],
   ['record-catalog'],
-  ['agro', 'log-import'],
-  ['weather', 'zones', 'traffic', 'checklists', 'risk'],
+  ['agro', 'log-import', 'traffic'],
+  ['weather', 'zones', 'checklists', 'risk'],
   ['drones', 'locations', 'glossary'],
   ['flights', 'settings', 'auth'],
 ];

@@ -4,15 +4,15 @@ import { useFormatter, useStrings } from '../../i18n/useLocale';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getDeviceTimeZone } from '../../platform/device-time-zone';
 import { useStoredValue } from '../../storage/useDatabase';
-import { lastBackupFileAtValue } from './backup-file.schema';
+import { lastBackupFileValue } from './backup-file.schema';
 import { backupFileStrings } from './backup-file.strings';
 
 export function BackupFileRow(): ReactNode {
   const t = useStrings(backupFileStrings);
   const { formatDate } = useFormatter();
   const navigation = useAppNavigation();
-  const [lastBackupAt] = useStoredValue(lastBackupFileAtValue);
-  const date = lastBackupAt && formatDate(lastBackupAt, getDeviceTimeZone());
+  const [lastBackup] = useStoredValue(lastBackupFileValue);
+  const date = lastBackup && formatDate(lastBackup.createdAt, getDeviceTimeZone());
   return (
     <ListRow
       icon="folder-zip-outline"

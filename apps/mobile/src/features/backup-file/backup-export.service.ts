@@ -11,12 +11,13 @@ import { BackupFileError } from './backup-file-error';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
-  lastBackupFileAtValue,
+  lastBackupFileValue,
   type Manifest,
   MANIFEST_ENTRY_NAME,
   toFileEntryName,
 } from './backup-file.schema';
 import { readChunks, type ReportProgress } from './file-chunks';
+import { calculateLogbookChecksum } from './logbook-checksum';
 
 const RECORDS_PER_ENTRY = 500;
 /** Without ZIP64 the format ends at 4 GiB and 65,535 entries. The margins are for the records. */
@@ -135,6 +136,7 @@ export async function exportBackup(
   reportProgress: ReportProgress,
 ): Promise<{ missingFileCount: number }> {
   const createdAt = toIsoInstant(getNowMs());
+  const logbookChecksum = calculateLogbookChecksum(database);
   let content: BackupContent;
   try {
     content = collectContent(database, files, createdAt);
@@ -145,6 +147,6 @@ export async function exportBackup(
     output.abort();
     throw error;
   }
-  database.getValue(lastBackupFileAtValue).set(createdAt);
+  database.getValue(lastBackupFileValue).set({ createdAt, logbookChecksum });
   return { missingFileCount: content.missingFileCount };
 }

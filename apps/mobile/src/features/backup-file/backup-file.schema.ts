@@ -29,9 +29,9 @@ export function toFileEntryName(filePath: string): string {
   return `files/${filePath}`;
 }
 
-export const lastBackupFileAtValue = defineStoredValue({
-  key: 'lastBackupFileAt',
+export const lastBackupFileValue = defineStoredValue({
+  key: 'lastBackupFile',
   area: 'records',
-  schema: isoInstantSchema.nullable(),
+  schema: z.object({ createdAt: isoInstantSchema, logbookChecksum: z.int() }).nullable(),
   defaultValue: null,
 });

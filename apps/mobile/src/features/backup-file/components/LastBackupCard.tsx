@@ -4,21 +4,24 @@ import { useFormatter, useStrings } from '../../../i18n/useLocale';
 import { getDeviceTimeZone } from '../../../platform/device-time-zone';
 import { useCollectionsRevision, useDatabase, useStoredValue } from '../../../storage/useDatabase';
 import { RECORD_COLLECTIONS } from '../../record-catalog/record-collections';
-import { lastBackupFileAtValue } from '../backup-file.schema';
+import { lastBackupFileValue } from '../backup-file.schema';
 import { backupFileStrings } from '../backup-file.strings';
+import { calculateLogbookChecksum } from '../logbook-checksum';
 
 export function LastBackupCard(): ReactNode {
   const t = useStrings(backupFileStrings);
   const { formatDateTime } = useFormatter();
   const database = useDatabase();
-  const [lastBackupAt] = useStoredValue(lastBackupFileAtValue);
+  const [lastBackup] = useStoredValue(lastBackupFileValue);
   useCollectionsRevision(RECORD_COLLECTIONS);
 
-  function describeChanges(sinceInstant: string): string {
-    const count = RECORD_COLLECTIONS.flatMap((definition) =>
-      database.getCollection(definition).listEntries(),
-    ).filter((entry) => entry.updatedAt > sinceInstant).length;
-    return count === 0 ? t('noChanges') : t('changeCount', { count });
+  function describeChanges(): string {
+    if (!lastBackup) return t('noBackupMessage');
+    return t(
+      lastBackup.logbookChecksum === calculateLogbookChecksum(database)
+        ? 'noChanges'
+        : 'hasChanges',
+    );
   }
 
   return (
@@ -27,11 +30,9 @@ export function LastBackupCard(): ReactNode {
         {t('lastBackup')}
       </Text>
       <Text role="heading" variant="title">
-        {lastBackupAt ? formatDateTime(lastBackupAt, getDeviceTimeZone()) : t('noBackup')}
+        {lastBackup ? formatDateTime(lastBackup.createdAt, getDeviceTimeZone()) : t('noBackup')}
       </Text>
-      <Text color="secondary">
-        {lastBackupAt ? describeChanges(lastBackupAt) : t('noBackupMessage')}
-      </Text>
+      <Text color="secondary">{describeChanges()}</Text>
     </Card>
   );
 }
