@@ -15,7 +15,7 @@ import { addSampleZones } from './sample-zones';
 export function createDevDependencies(
   realDevice: DeviceDependencies,
   modes: FakeModes,
-  { hasDeviceGps, hasLiveWeather }: DevPreferences,
+  { hasDeviceGps, hasLiveWeather, hasMediaStore }: DevPreferences,
 ): AppDependencies {
   const gps = hasDeviceGps ? realDevice.gps : createFakeGps(realDevice.getNowMs);
   const assets = addSampleZones(realDevice.assets);
@@ -23,7 +23,7 @@ export function createDevDependencies(
   const dependencies: AppDependencies = {
     ...device,
     ...createFakeServices(device, modes, bundledSampleFiles),
-    mediaStore: createFakeMediaStore({ modes }),
+    mediaStore: hasMediaStore ? createFakeMediaStore({ modes }) : undefined,
   };
   if (hasLiveWeather) {
     dependencies.forecastSource = createServiceDependencies(

@@ -6,6 +6,7 @@ import { FAKE_MODES } from './fake-modes';
 const devPreferencesSchema = z.object({
   hasLiveWeather: z.boolean(),
   hasDeviceGps: z.boolean(),
+  hasMediaStore: z.boolean(),
   modes: z.record(z.string(), z.enum(FAKE_MODES)),
 });
 
@@ -15,7 +16,7 @@ const devPreferencesValue = defineStoredValue({
   key: 'preferences',
   area: 'records',
   schema: devPreferencesSchema,
-  defaultValue: { hasLiveWeather: false, hasDeviceGps: false, modes: {} },
+  defaultValue: { hasLiveWeather: false, hasDeviceGps: false, hasMediaStore: false, modes: {} },
 });
 
 /** The control panel's choices have their own MMKV instance, so clearing app data keeps them. */

@@ -81,7 +81,6 @@ export function injectDeviceFaults(
       write: wrapCall('files', files.write),
       openWriteHandle: wrapCall('files', files.openWriteHandle),
       importFile: wrapCall('files', files.importFile),
-      download: wrapCall('network', wrapCall('files', files.download)),
     },
     documentPicker: {
       pickFiles: async (options) =>

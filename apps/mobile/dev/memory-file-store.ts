@@ -1,4 +1,3 @@
-import { strFromU8 } from 'fflate';
 import { type FileContent, type FileStore, validateRelativePath } from '../src/platform/file-store';
 import { createMemoryReadHandle, createMemoryWriteHandle, toBytes } from './memory-file-handles';
 
@@ -6,7 +5,7 @@ type Bytes = Uint8Array<ArrayBuffer>;
 
 interface MemoryFileStoreOptions {
   bytesByPath?: Map<string, Bytes>;
-  /** Supplies the content for `importFile` and `download`. Default: the text of `uri`. */
+  /** Supplies the content for `importFile`. Default: the text of `uri`. */
   readUri?: (uri: string) => Promise<FileContent>;
   createUri?: (path: string, bytes: Bytes | undefined) => string;
   /** Mirrors a write, or with `null` a deletion, to durable storage. */
@@ -56,7 +55,6 @@ export function createMemoryFileStore({
       ),
     readBytes: async (path) => getBytes(path).slice(),
     readText: async (path) => new TextDecoder().decode(getBytes(path)),
-    readBase64: async (path) => btoa(strFromU8(getBytes(path), true)),
     openReadHandle: async (path) => createMemoryReadHandle(getBytes(path)),
     write: writeFile,
     async openWriteHandle(path) {
@@ -64,12 +62,6 @@ export function createMemoryFileStore({
       return createMemoryWriteHandle((bytes) => writeFile(path, bytes));
     },
     importFile: async (sourceUri, path) => writeFile(path, await readUri(sourceUri)),
-    download: async (url, path) => writeFile(path, await readUri(url)),
-    async move(sourcePath, destinationPath) {
-      if (sourcePath === destinationPath) return;
-      await writeFile(destinationPath, getBytes(sourcePath));
-      await deleteFiles([sourcePath]);
-    },
     remove: async (path) => deleteFiles([path, ...listDescendants(path)]),
     removeAll: () => deleteFiles([...bytesByPath.keys()]),
   };

@@ -72,7 +72,7 @@ export function createFakeDevice(
     return uri;
   }
 
-  /** The content of a remote URL is the URL itself. */
+  /** The content of an unknown URI is the URI itself. */
   async function readUri(uri: string): Promise<FileContent> {
     if (uri.startsWith(MEMORY_URI_PREFIX))
       return files.readBytes(uri.slice(MEMORY_URI_PREFIX.length));

@@ -128,6 +128,14 @@ export function ControlPanel({ session, onClose }: ControlPanelProps): ReactNode
           />
         </ListCard>
         <SectionHeader title="Simulated conditions" />
+        <ListCard>
+          <SwitchRow
+            label="Media store"
+            description="Backs up photos to a fake. Releases have none."
+            value={preferences.hasMediaStore}
+            onChange={(hasMediaStore) => session.updatePreferences({ hasMediaStore })}
+          />
+        </ListCard>
         <FakeModeList modes={session.modes} />
       </ScrollView>
     </View>

@@ -59,7 +59,6 @@ export const fileStore: FileStore = {
   },
   readBytes: async (path) => getFile(path).bytes(),
   readText: async (path) => getFile(path).text(),
-  readBase64: async (path) => getFile(path).base64(),
   openReadHandle: async (path) => openReadHandle(getFile(path)),
   write: (path, content) => replaceFile(path, (stagingFile) => stagingFile.write(content)),
   async openWriteHandle(path) {
@@ -69,12 +68,6 @@ export const fileStore: FileStore = {
   },
   importFile: (sourceUri, path) =>
     replaceFile(path, (stagingFile) => new File(sourceUri).copy(stagingFile)),
-  download: (url, path) =>
-    replaceFile(path, (stagingFile) => File.downloadFileAsync(url, stagingFile)),
-  async move(sourcePath, destinationPath) {
-    if (sourcePath !== destinationPath)
-      await moveFile(getFile(sourcePath), getFile(destinationPath));
-  },
   async remove(path) {
     deleteIfPresent(getFile(path));
     deleteIfPresent(getDirectory(path));

@@ -32,15 +32,11 @@ export interface FileStore {
   listFiles: (directoryPath: string) => string[];
   readBytes: (path: string) => Promise<Uint8Array>;
   readText: (path: string) => Promise<string>;
-  readBase64: (path: string) => Promise<string>;
   openReadHandle: (path: string) => Promise<FileReadHandle>;
   write: (path: string, content: FileContent) => Promise<void>;
   openWriteHandle: (path: string) => Promise<FileWriteHandle>;
   /** Copies a temporary file from another device resource, such as a downscaled photo. */
   importFile: (sourceUri: string, path: string) => Promise<void>;
-  /** Rejects on a network failure or an HTTP error status. */
-  download: (url: string, path: string) => Promise<void>;
-  move: (sourcePath: string, destinationPath: string) => Promise<void>;
   /** Deletes a file, or a directory with its contents. Does nothing if `path` does not exist. */
   remove: (path: string) => Promise<void>;
   /** Deletes every stored and temporary file. */
