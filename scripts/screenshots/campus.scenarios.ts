@@ -110,5 +110,7 @@ export const scenarios: Scenario[] = [
     ...SIGNED_IN,
     name: 'certificate-pdf',
     route: { name: 'Certificate', params: { certificateId: '216' } },
+    // Chromium's PDF viewer has no load event.
+    steps: (page) => page.waitForTimeout(3000),
   },
 ];

@@ -9,7 +9,7 @@ export const failureStrings = defineStrings<CampusFailure>('campusFailure', {
     'campus-unavailable': 'The campus is unavailable. Try again in a few minutes.',
     'account-needs-action':
       'Your account needs attention. Sign in on the campus website to see why.',
-    'session-expired': 'Your campus session has ended. Sign in again.',
+    'session-expired': 'Your campus session has ended.',
     'not-available': 'This is no longer available on the campus.',
     'class-not-open': 'This class isn’t open right now. Try again when it starts.',
   },
@@ -20,7 +20,7 @@ export const failureStrings = defineStrings<CampusFailure>('campusFailure', {
     'campus-unavailable': 'El campus no está disponible. Inténtalo en unos minutos.',
     'account-needs-action':
       'Tu cuenta necesita una revisión. Entra en la web del campus para ver el motivo.',
-    'session-expired': 'Tu sesión del campus ha caducado. Vuelve a iniciar sesión.',
+    'session-expired': 'Tu sesión del campus ha caducado.',
     'not-available': 'Esto ya no está disponible en el campus.',
     'class-not-open': 'Esta clase no está abierta ahora. Inténtalo cuando empiece.',
   },

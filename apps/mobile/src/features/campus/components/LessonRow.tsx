@@ -1,8 +1,7 @@
 import type { Lesson, LessonContent } from '@hoverbook/core/course';
 import { DAY_MS, toLocalDate } from '@hoverbook/core/time';
-import { Badge, Icon, type IconName, ListRow, Row, spacing, type Tone } from '@hoverbook/ui';
+import { Badge, Icon, type IconName, ListRow, Row, Text, type Tone } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { getDeviceTimeZone } from '../../../platform/device-time-zone';
@@ -25,7 +24,7 @@ export const ICON_BY_CONTENT_KIND: Record<LessonContent['kind'], IconName> = {
 
 function useDueBadge(lesson: Lesson, nowMs: number): { label: string; tone: Tone } | null {
   const t = useStrings(campusStrings);
-  const { formatDate } = useFormatter();
+  const { formatDate, language } = useFormatter();
   const { dueAt } = lesson;
   if (dueAt === null || !isLessonPending(lesson)) return null;
   if (Date.parse(dueAt) < nowMs) return { label: t('overdue'), tone: 'danger' };
@@ -36,7 +35,9 @@ function useDueBadge(lesson: Lesson, nowMs: number): { label: string; tone: Tone
   if (dayCount <= 1)
     return { label: t(dayCount === 0 ? 'dueToday' : 'dueTomorrow'), tone: 'warning' };
   const isThisWeek = dayCount < 7;
-  const day = formatDate(dueAt, timeZone, isThisWeek ? 'weekday' : 'dayMonth');
+  const dateText = formatDate(dueAt, timeZone, isThisWeek ? 'weekday' : 'dayMonth');
+  // Spanish does not capitalize a weekday inside a sentence.
+  const day = language === 'es' ? dateText.toLowerCase() : dateText;
   return { label: t('dueOn', { day }), tone: isThisWeek ? 'warning' : 'neutral' };
 }
 
@@ -66,18 +67,16 @@ export function LessonRow({ lesson, nowMs }: { lesson: Lesson; nowMs: number }):
       icon={ICON_BY_CONTENT_KIND[content.kind]}
       tone={dueBadge?.tone ?? (done ? 'neutral' : 'brand')}
       title={title}
-      subtitle={subtitle}
       aria-label={[title, subtitle, dueBadge?.label, done && t('done')].filter(Boolean).join(', ')}
       trailing={done && <Icon name="check-circle" color="success" />}
       onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
     >
-      {dueBadge && (
-        <Row style={styles.badge}>
-          <Badge {...dueBadge} />
-        </Row>
-      )}
+      <Row wrap>
+        <Text variant="caption" color="tertiary">
+          {subtitle}
+        </Text>
+        {dueBadge && <Badge {...dueBadge} />}
+      </Row>
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({ badge: { marginTop: spacing.xs } });

@@ -20,6 +20,7 @@ import { useJoinClass } from '../useCampusActions';
 import { CardShade } from './CardShade';
 
 const MAX_COUNTDOWN_MIN = 180;
+const NO_BREAK_DASH = '–\u2060';
 
 function LiveClassDetails({
   liveClass,
@@ -54,7 +55,7 @@ function LiveClassDetails({
       </Text>
       <Row gap="md" style={styles.footer}>
         <Text color="onSolid" fill>
-          {endAt ? `${startText}–${formatTime(endAt, timeZone)}` : startText}
+          {endAt ? `${startText}${NO_BREAK_DASH}${formatTime(endAt, timeZone)}` : startText}
         </Text>
         <Button variant="tint" size="small" icon="video" label={t('join')} {...joinAction} />
       </Row>

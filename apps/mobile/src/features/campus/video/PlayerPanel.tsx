@@ -38,6 +38,8 @@ export function PlayerPanel({ attempt, isFullScreen = false }: PlayerPanelProps)
   const { status, isPlaying, positionS, durationS } = useStore(attempt.player.store);
   const { openQuestion, playbackRate } = useStore(attempt.store);
   const isSeekDisabled = attempt.video.seekRestriction === 'both';
+  // In portrait, a question needs the space.
+  const hasControls = isFullScreen || openQuestion === null;
   const rateText = `${formatNumber(playbackRate, 2)}×`;
   const togglePlayback = (): void => attempt.togglePlayback();
 
@@ -70,45 +72,47 @@ export function PlayerPanel({ attempt, isFullScreen = false }: PlayerPanelProps)
         </View>
       </View>
       <VideoTimeline attempt={attempt} />
-      <Row gap="none" style={styles.controls}>
-        <IconButton
-          icon={isPlaying ? 'pause' : 'play'}
-          label={t(isPlaying ? 'pause' : 'play')}
-          isDisabled={openQuestion !== null}
-          onPress={togglePlayback}
-        />
-        <IconButton
-          icon="rewind-10"
-          label={t('rewind')}
-          isDisabled={isSeekDisabled}
-          onPress={() => attempt.seekTo(positionS - SKIP_S)}
-        />
-        <IconButton
-          icon="fast-forward-10"
-          label={t('forward')}
-          isDisabled={isSeekDisabled || openQuestion !== null}
-          onPress={() => attempt.seekTo(positionS + SKIP_S)}
-        />
-        <Text variant="label" color="secondary" align="center" isTabular fill>
-          {`${formatTimer(positionS)} / ${formatTimer(durationS ?? 0)}`}
-        </Text>
-        <Pressable
-          aria-label={t('speed', { rate: rateText })}
-          onPress={() => attempt.selectNextPlaybackRate()}
-          style={styles.rate}
-        >
-          <Text variant="caption" weight="semibold">
-            {rateText}
+      {hasControls && (
+        <Row gap="none" style={styles.controls}>
+          <IconButton
+            icon={isPlaying ? 'pause' : 'play'}
+            label={t(isPlaying ? 'pause' : 'play')}
+            isDisabled={openQuestion !== null}
+            onPress={togglePlayback}
+          />
+          <IconButton
+            icon="rewind-10"
+            label={t('rewind')}
+            isDisabled={isSeekDisabled}
+            onPress={() => attempt.seekTo(positionS - SKIP_S)}
+          />
+          <IconButton
+            icon="fast-forward-10"
+            label={t('forward')}
+            isDisabled={isSeekDisabled || openQuestion !== null}
+            onPress={() => attempt.seekTo(positionS + SKIP_S)}
+          />
+          <Text variant="label" color="secondary" align="center" isTabular fill>
+            {`${formatTimer(positionS)} / ${formatTimer(durationS ?? 0)}`}
           </Text>
-        </Pressable>
-        <IconButton
-          icon={isFullScreen ? 'fullscreen-exit' : 'fullscreen'}
-          label={t(isFullScreen ? 'exitFullScreen' : 'enterFullScreen')}
-          onPress={() =>
-            isFullScreen ? navigation.goBack() : navigation.navigate('VideoFullScreen')
-          }
-        />
-      </Row>
+          <Pressable
+            aria-label={t('speed', { rate: rateText })}
+            onPress={() => attempt.selectNextPlaybackRate()}
+            style={styles.rate}
+          >
+            <Text variant="caption" weight="semibold">
+              {rateText}
+            </Text>
+          </Pressable>
+          <IconButton
+            icon={isFullScreen ? 'fullscreen-exit' : 'fullscreen'}
+            label={t(isFullScreen ? 'exitFullScreen' : 'enterFullScreen')}
+            onPress={() =>
+              isFullScreen ? navigation.goBack() : navigation.navigate('VideoFullScreen')
+            }
+          />
+        </Row>
+      )}
     </View>
   );
 }
@@ -142,7 +146,7 @@ const useStyles = defineStyles(({ colors }) => {
       borderRadius: radius.badge,
       backgroundColor: colors.surface,
     },
-    controls: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
+    controls: { marginTop: -spacing.sm, paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
     rate: { ...centered, minWidth: MIN_TOUCH_TARGET, minHeight: MIN_TOUCH_TARGET },
   };
 });

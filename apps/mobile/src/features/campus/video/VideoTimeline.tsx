@@ -72,7 +72,7 @@ export function VideoTimeline({ attempt }: { attempt: VideoAttempt }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  timeline: { marginHorizontal: spacing.md, marginBottom: -spacing.sm },
+  timeline: { marginHorizontal: spacing.md },
   slider: { height: 44 },
   markers: {
     position: 'absolute',
