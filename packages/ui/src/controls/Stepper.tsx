@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ListRow } from '../content/ListRow';
 import { playHaptic } from '../haptics';
 import { useUiLabels } from '../labels';
@@ -7,6 +7,9 @@ import type { IconName } from '../primitives/Icon';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { IconButton } from './IconButton';
+
+/** In a narrower window, relative to the text size, the label needs the icon's space. */
+const MIN_WIDTH_FOR_ICON = 360;
 
 interface StepperProps {
   label: string;
@@ -32,6 +35,7 @@ export function Stepper({
   formatValue = String,
 }: StepperProps): ReactNode {
   const labels = useUiLabels();
+  const { width, fontScale } = useWindowDimensions();
 
   function changeValue(delta: number): void {
     playHaptic('selection');
@@ -42,7 +46,7 @@ export function Stepper({
     <ListRow
       title={label}
       subtitle={description}
-      icon={icon}
+      icon={width / fontScale >= MIN_WIDTH_FOR_ICON ? icon : undefined}
       trailing={
         <Row gap="xs">
           <IconButton
