@@ -62,7 +62,7 @@ const SAMPLE_TRACKS: SampleTrack[] = [
     callsign: 'DEMO230',
     typeCode: 'A21N',
     eastM: -3000,
-    northM: -9500,
+    northM: -19_500,
     isOnGround: true,
     speedKt: 0,
   },

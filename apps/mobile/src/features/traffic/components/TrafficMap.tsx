@@ -18,6 +18,7 @@ import { createAircraftMarker } from './AircraftMarker';
 const RING_RADII_M = [10_000, 20_000, TRAFFIC_RADIUS_M];
 /** The width of the world at zoom 0, in points. */
 const WORLD_WIDTH = 512;
+const OUTER_RING_SCREEN_FRACTION = 0.96;
 const FOCUS_ZOOM = 10.5;
 
 interface TrafficMapProps {
@@ -80,14 +81,21 @@ export function TrafficMap({
       ),
     })),
     source === 'gps' ? createPositionMarker(coordinates) : createPinMarker(coordinates),
-    // The nearest aircraft is drawn last, on top of the others.
-    ...contacts.map(createAircraftMarker).reverse(),
+    // Later markers cover earlier ones, so the nearest airborne aircraft is last.
+    ...contacts.filter(({ isOnGround }) => isOnGround).map(createAircraftMarker),
+    ...contacts
+      .filter(({ isOnGround }) => !isOnGround)
+      .map(createAircraftMarker)
+      .reverse(),
   ];
 
   // The rounded centre keeps GPS drift from moving a map that the pilot has panned.
   const overview = {
     center: roundCoordinates(coordinates),
-    zoom: calculateOverviewZoom(coordinates.lat, Math.min(width, height) * 0.96),
+    zoom: calculateOverviewZoom(
+      coordinates.lat,
+      Math.min(width, height) * OUTER_RING_SCREEN_FRACTION,
+    ),
   };
   const target = focus ? { center: focus, zoom: FOCUS_ZOOM } : overview;
 

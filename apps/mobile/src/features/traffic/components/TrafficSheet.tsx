@@ -13,7 +13,7 @@ import { CreditLinks } from '../../../components/CreditLinks';
 import { commonStrings } from '../../../i18n/common.strings';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
 import { useIsOnline } from '../../../platform/useIsOnline';
-import { describeMotion, describePosition, joinDetails } from '../traffic.presenter';
+import { describeMotion, describePosition } from '../traffic.presenter';
 import type { Contact } from '../traffic.rules';
 import { trafficStrings } from '../traffic.strings';
 import type { TrafficState } from '../useTraffic';
@@ -31,16 +31,14 @@ function ContactRow({ contact, onPress }: { contact: Contact; onPress: () => voi
   const t = useStrings(trafficStrings);
   const formatter = useFormatter();
   const { isAlert, isApproaching, isStale } = contact;
+  const motion = describeMotion(contact, formatter);
   return (
     <ListRow
       icon={isAlert ? 'alert' : ICON_BY_KIND[contact.kind]}
       tone={isAlert ? 'warning' : 'neutral'}
       title={contact.callsign}
       titleColor={isStale ? 'tertiary' : 'primary'}
-      subtitle={joinDetails([
-        isAlert && t(isApproaching ? 'lowAndApproaching' : 'low'),
-        describeMotion(contact, formatter),
-      ])}
+      subtitle={isAlert ? `${t(isApproaching ? 'lowAndApproaching' : 'low')}\n${motion}` : motion}
       value={describePosition(contact, formatter)}
       accessibilityHint={t('showOnMap')}
       onPress={onPress}
@@ -85,7 +83,7 @@ export function TrafficSheet({
   return (
     <MapSheet
       title={title}
-      subtitle={`${siteName}\n${note}`}
+      subtitle={`${t('siteAndProvider', { name: siteName })}\n${note}`}
       restingFraction={0.36}
       {...sheetProps}
     >
