@@ -24,7 +24,7 @@ export const FULL_DISCLAIMER = {
 };
 
 /** Prints `html` in Chromium. With PDF_OUTPUT_DIR set, the PDF is also written there. */
-export async function printHtml(html: string): Promise<PrintedPdf> {
+async function printHtml(html: string): Promise<PrintedPdf> {
   const execution = promisify(execFile)(process.execPath, ['--import', 'tsx', PRINT_SCRIPT_PATH], {
     maxBuffer: MAX_OUTPUT_BYTES,
   });

@@ -27,7 +27,7 @@ export interface HeadingBlock {
   caption?: string;
 }
 
-export interface ParagraphBlock {
+interface ParagraphBlock {
   type: 'paragraph';
   text: string;
   /** Small grey type, for sources and footnotes. */
@@ -63,7 +63,7 @@ export interface FieldsBlock {
   columnCount?: number;
 }
 
-export interface TableColumn {
+interface TableColumn {
   title: string;
   /** The column's width relative to the other columns. */
   weight: number;
@@ -122,7 +122,7 @@ export interface GridBlock {
   rows: readonly { title: string; cells: readonly GridCell[] }[];
 }
 
-export interface DocumentPhoto {
+interface DocumentPhoto {
   /** `null` prints `missingText` in place of the image. */
   dataUri: string | null;
   caption: string;

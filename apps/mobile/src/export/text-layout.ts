@@ -10,7 +10,7 @@ interface TextStyle {
 }
 
 /** Each key is also a CSS class. */
-export const TEXT_STYLES = {
+const TEXT_STYLES = {
   title: { fontSizePx: 28, lineHeightPx: 36, isBold: true },
   subtitle: { fontSizePx: 13, lineHeightPx: 20, isMuted: true },
   figure: { fontSizePx: 20, lineHeightPx: 26, isBold: true },

@@ -13,7 +13,7 @@ type NameParts = readonly string[];
 type Builder<T> = () => T | Promise<T>;
 
 /** A failed export shows a toast. A call while another export runs is ignored. */
-export interface FileExport {
+interface FileExport {
   busyFormat: ExportFormat | null;
   sharePdf: (nameParts: NameParts, buildDocument: Builder<PdfDocument>) => void;
   shareCsv: (nameParts: NameParts, buildRows: () => CsvRow[]) => void;

@@ -12,7 +12,7 @@ interface CropSuggestion extends Suggestion {
   eppoCode: string;
 }
 
-export interface ProductSuggestion extends Suggestion {
+interface ProductSuggestion extends Suggestion {
   authorizationNumber: string;
   unit: QuantityUnit;
 }
