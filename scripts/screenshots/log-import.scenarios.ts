@@ -109,6 +109,7 @@ export const scenarios: Scenario[] = [
     name: 'import-saved-flight',
     sampleData,
     route: { name: 'FlightDetail', params: { flightId: 'sample-flight-0' } },
+    steps: (page) => page.getByText('Add a flight record').scrollIntoViewIfNeeded(),
   },
   createReplayScenario('replay-track', 0, { sampleData, steps: scrubCharts }),
   createReplayScenario('replay-long-name', 0, {

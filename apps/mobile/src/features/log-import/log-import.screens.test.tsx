@@ -102,7 +102,7 @@ describe('import', () => {
     app.device.pickedWallClockMs = Date.UTC(2027, 1, 15, 18, 21);
 
     await pressButton('Start time, time, 15:21');
-    await pressButton('Done');
+    await pressButton(/^Done$/i);
     await pressButton('Confirm start time');
     await pressButton('Save to logbook');
 
