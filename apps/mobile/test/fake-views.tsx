@@ -34,8 +34,12 @@ export function createFakeDateTimePicker(getPickedWallClockMs: () => number | nu
   return function FakeDateTimePicker({ wallClockMs, onConfirm, onCancel }: DateTimePickerProps) {
     return (
       <View testID="date-time-picker">
-        <Button title="Done" onPress={() => onConfirm(getPickedWallClockMs() ?? wallClockMs)} />
-        <Button title="Cancel" onPress={onCancel} />
+        <Button
+          title="Done"
+          accessibilityLabel="Done"
+          onPress={() => onConfirm(getPickedWallClockMs() ?? wallClockMs)}
+        />
+        <Button title="Cancel" accessibilityLabel="Cancel" onPress={onCancel} />
       </View>
     );
   };

@@ -6,13 +6,13 @@ import { imageScaler } from '../../src/platform/image-scaler.adapter';
 import { linkOpener } from '../../src/platform/link-opener.adapter';
 import { photoPicker } from '../../src/platform/photo-picker.adapter';
 import { createDeviceStorage } from '../../src/platform/storage.adapter';
-import { createVideoPlayer } from '../../src/platform/video-player.adapter';
 import { viewCapture } from '../../src/platform/view-capture.adapter';
 import { alwaysOnlineNetwork } from '../fakeNetworkStatus';
 import { createFakeSecureStore } from '../fakeSecureStore';
 import { PreviewMap } from './PreviewMap';
 import { webDocumentPicker, webPdfPrinter, webPdfViewer, webShareSheet } from './web-documents';
 import { openWebFileStore, webAssetLoader } from './web-files';
+import { createWebVideoPlayer } from './web-video-player';
 import { WebDateTimePicker } from './WebDateTimePicker';
 
 /** Uses the phone's adapter wherever its library also runs in a browser. */
@@ -37,7 +37,7 @@ export async function createWebDevice(getNowMs: () => number): Promise<DeviceDep
       ...linkOpener,
       openAppSettings: async () => window.alert('On a phone, this opens the system settings.'),
     },
-    createVideoPlayer,
+    createVideoPlayer: createWebVideoPlayer,
     DateTimePicker: WebDateTimePicker,
     MapView: PreviewMap,
   };
