@@ -19,7 +19,8 @@ export function ProgressBar({
   style,
 }: ProgressBarProps): ReactNode {
   const { colors } = useTheme();
-  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  // The native accessibility value is an integer, to which NaN does not convert.
+  const percent = Number.isNaN(fraction) ? 0 : Math.round(Math.min(1, Math.max(0, fraction)) * 100);
   return (
     <View
       accessible

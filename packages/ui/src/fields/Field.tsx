@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { defineStyles } from '../theme/theme';
@@ -22,6 +23,14 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
   const styles = useFieldStyles();
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (error && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(`${label}: ${error}`, { queue: true });
+    }
+  }, [label, error]);
+
   return (
     <Stack gap="xs" fill={fill}>
       <Text variant="caption" weight="medium" color="secondary" style={styles.label}>

@@ -12,6 +12,7 @@ interface TextProps extends NativeTextProps {
   isTabular?: boolean;
   /** Takes the free space of a row. */
   fill?: boolean;
+  'aria-live'?: 'polite';
 }
 
 export function Text({
@@ -21,6 +22,7 @@ export function Text({
   align,
   isTabular = false,
   fill = false,
+  'aria-live': ariaLive,
   style,
   ...textProps
 }: TextProps): ReactNode {
@@ -29,13 +31,16 @@ export function Text({
     color: useForegroundColor(color),
     fontFamily: fontFamilies[weight],
     fontSize,
-    lineHeight,
+    // iOS shrinks fitted text to 4 points if rounding makes its frame lower than `lineHeight`.
+    ...(textProps.adjustsFontSizeToFit ? { minHeight: lineHeight } : { lineHeight }),
     letterSpacing,
     textAlign: align,
   };
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}
+      // React Native maps `aria-live` on View only.
+      accessibilityLiveRegion={ariaLive}
       style={[styles.text, variantStyle, isTabular && styles.tabular, fill && styles.fill, style]}
       {...textProps}
     />
