@@ -36,3 +36,22 @@ it.each(['2027-02-16T09:00:00Z', '2027-13-16T09:00:00.000Z', ''])(
     expect(isoInstantSchema.safeParse(text).success).toBe(false);
   },
 );
+
+describe('on a device that lacks a time zone name', () => {
+  const { DateTimeFormat } = Intl;
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each([
+    ['Europe/Kyiv', 120],
+    ['Etc/GMT+1', -60],
+    ['Europe/Unknown', 0],
+  ])('reads the offset of %s as %i min', (timeZone, expectedOffsetMin) => {
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+      if (options.timeZone === timeZone) throw new RangeError('Incorrect timeZone');
+      return new DateTimeFormat(locale, options);
+    });
+
+    expect(getUtcOffsetMs('2027-01-15T12:00:00Z', timeZone)).toBe(expectedOffsetMin * MINUTE_MS);
+  });
+});

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { findIntlTimeZone, parseFixedOffsetHours } from './time-zone';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -28,7 +29,7 @@ export function toIsoInstant(instant: Instant): string {
 }
 
 interface ZoneCache {
-  format: Intl.DateTimeFormat;
+  readOffsetMs: (epochMs: number) => number;
   offsetMsByEpochMs: Map<number, number>;
 }
 
@@ -39,19 +40,27 @@ const cacheByTimeZone = new Map<string, ZoneCache>();
 function getZoneCache(timeZone: string): ZoneCache {
   let cache = cacheByTimeZone.get(timeZone);
   if (!cache) {
-    const format = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    });
-    cache = { format, offsetMsByEpochMs: new Map() };
+    cache = { readOffsetMs: createOffsetReader(timeZone), offsetMsByEpochMs: new Map() };
     cacheByTimeZone.set(timeZone, cache);
   }
   return cache;
+}
+
+/** A zone that this device lacks reads as UTC, so that a record from another device still opens. */
+function createOffsetReader(timeZone: string): ZoneCache['readOffsetMs'] {
+  const intlTimeZone = findIntlTimeZone(timeZone);
+  if (!intlTimeZone) return () => (parseFixedOffsetHours(timeZone) ?? 0) * HOUR_MS;
+
+  const format = new Intl.DateTimeFormat('en-US', {
+    timeZone: intlTimeZone,
+    hour12: false,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  });
+  return (epochMs) => readOffsetMs(format, epochMs);
 }
 
 function readOffsetMs(format: Intl.DateTimeFormat, epochMs: number): number {
@@ -71,7 +80,7 @@ function readOffsetMs(format: Intl.DateTimeFormat, epochMs: number): number {
 function getCachedOffsetMs(cache: ZoneCache, epochMs: number): number {
   let offsetMs = cache.offsetMsByEpochMs.get(epochMs);
   if (offsetMs === undefined) {
-    offsetMs = readOffsetMs(cache.format, epochMs);
+    offsetMs = cache.readOffsetMs(epochMs);
     cache.offsetMsByEpochMs.set(epochMs, offsetMs);
   }
   return offsetMs;
