@@ -38,6 +38,13 @@ export function useCoveredHeight(tabName: keyof TabRoutes): number {
   return useBottomOffset() + TAB_BAR_HEIGHT + bannerHeight;
 }
 
+/** Hides the content that would scroll into view below the floating bar. */
+function BottomFade({ height }: { height: number }): ReactNode {
+  const backgroundColor = useTheme().colors.background;
+  const boxShadow = `0 0 16px 12px ${backgroundColor}`;
+  return <View style={[styles.fade, { height, backgroundColor, boxShadow }]} />;
+}
+
 export function AppTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const t = useStrings(appStrings);
   const { scheme } = useTheme();
@@ -51,6 +58,7 @@ export function AppTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   return (
     <ThemeProvider scheme={isOnRunningFlight ? 'dark' : scheme}>
       {isOnRunningFlight && isFocused && <StatusBar style="light" />}
+      <BottomFade height={bottom + TAB_BAR_HEIGHT / 2} />
       <View style={[styles.container, { bottom }]}>
         {runningFlight && !isOnRunningFlight && (
           <RunningFlightBanner
@@ -69,5 +77,6 @@ export function AppTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   container: { position: 'absolute', left: spacing.lg, right: spacing.lg, gap: BANNER_GAP },
 });

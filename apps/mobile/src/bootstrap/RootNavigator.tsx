@@ -49,6 +49,8 @@ export function RootNavigator({ navigationRef }: RootNavigatorProps): ReactNode 
           screenOptions={{
             title: '', // Each screen sets its own translated title.
             orientation: 'portrait_up',
+            // From iOS 26 the default back swipe starts anywhere and competes with maps and charts.
+            fullScreenGestureEnabled: false,
             headerTitleAlign: 'center',
             headerTitleStyle: {
               fontFamily: fontFamilies.semibold,
