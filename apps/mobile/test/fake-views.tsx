@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { Button, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { DateTimePickerProps } from '../src/platform/date-time-picker';
 import type { MapViewProps } from '../src/platform/map-view';
@@ -34,12 +34,12 @@ export function createFakeDateTimePicker(getPickedWallClockMs: () => number | nu
   return function FakeDateTimePicker({ wallClockMs, onConfirm, onCancel }: DateTimePickerProps) {
     return (
       <View testID="date-time-picker">
-        <Button
-          title="Done"
-          accessibilityLabel="Done"
+        <Pressable
+          role="button"
+          aria-label="Done"
           onPress={() => onConfirm(getPickedWallClockMs() ?? wallClockMs)}
         />
-        <Button title="Cancel" accessibilityLabel="Cancel" onPress={onCancel} />
+        <Pressable role="button" aria-label="Cancel" onPress={onCancel} />
       </View>
     );
   };
