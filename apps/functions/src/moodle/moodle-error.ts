@@ -5,6 +5,7 @@ const FAILURE_BY_ERROR_CODE = new Map<string, CampusFailure>([
   ['invalidlogin', 'wrong-password'],
   ['usernotconfirmed', 'account-needs-action'],
   ['passwordisexpired', 'account-needs-action'],
+  ['restoredaccountresetpassword', 'account-needs-action'],
   ['cannotcreatetoken', 'account-needs-action'],
   ['forcepasswordchangenotice', 'account-needs-action'],
   ['sitepolicynotagreed', 'account-needs-action'],

@@ -3,9 +3,10 @@ import { SECOND_MS } from '@hoverbook/core/time';
 import type { Aircraft } from '@hoverbook/core/traffic';
 import { METRES_PER_NAUTICAL_MILE } from '@hoverbook/core/units';
 import axios from 'axios';
-import { parseReadsbResponse } from './readsb.schema';
+import { findFeedTimeMs, parseReadsbResponse } from './readsb.schema';
 
 const DEFAULT_TIMEOUT_MS = 5000;
+const MAX_FEED_AGE_S = 60;
 const MAX_RESPONSE_BYTES = 2_000_000;
 
 export interface FeedSettings {
@@ -27,6 +28,7 @@ export async function fetchFeedAircraft(
   { urlTemplate, contact, timeoutMs = DEFAULT_TIMEOUT_MS }: FeedSettings,
   center: Coordinates,
   radiusM: number,
+  nowMs: number,
 ): Promise<Aircraft[]> {
   const url = urlTemplate
     .replace('{lat}', String(center.lat))
@@ -43,5 +45,12 @@ export async function fetchFeedAircraft(
     const retryAfterS = Number(response.headers['retry-after']) || 0;
     throw new FeedStatusError(response.status, retryAfterS * SECOND_MS);
   }
-  return parseReadsbResponse(response.data);
+
+  // A frozen or cached feed keeps responding with status 200.
+  const feedAgeS = Math.max(0, nowMs - (findFeedTimeMs(response.data) ?? nowMs)) / SECOND_MS;
+  if (feedAgeS > MAX_FEED_AGE_S) throw new Error(`The traffic feed's data is ${feedAgeS} s old`);
+  return parseReadsbResponse(response.data).map((aircraft) => ({
+    ...aircraft,
+    positionAgeS: aircraft.positionAgeS + feedAgeS,
+  }));
 }

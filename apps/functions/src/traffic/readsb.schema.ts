@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@hoverbook/core/time';
 import type { Aircraft } from '@hoverbook/core/traffic';
 import { z } from 'zod';
 
@@ -32,6 +33,16 @@ const recordsSchema = z.union([
   z.object({ ac: z.array(recordSchema) }).transform(({ ac }) => ac),
   z.object({ aircraft: z.array(recordSchema) }).transform(({ aircraft }) => aircraft),
 ]);
+
+/** `now` is in milliseconds in the v2 envelope, and in seconds in readsb's own. */
+const feedTimeSchema = z
+  .object({ now: z.number() })
+  .transform(({ now }) => (now > 1e12 ? now : now * SECOND_MS));
+
+/** Returns the instant that the position ages in `body` refer to, if the feed states it. */
+export function findFeedTimeMs(body: unknown): number | undefined {
+  return feedTimeSchema.safeParse(body).data;
+}
 
 function getAircraftKind(emitterCategory: string): Aircraft['kind'] {
   if (emitterCategory === 'A7') return 'helicopter';

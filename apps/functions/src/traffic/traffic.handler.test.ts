@@ -123,6 +123,23 @@ describe('the traffic proxy with a failing feed', () => {
     expect((await requestTraffic()).status).toBe(503);
   });
 
+  it.each([1_800_000_000_000, 1_800_000_000])(
+    'reports a feed frozen at %i as unavailable',
+    async (now) => {
+      setFeedResponse(200, JSON.stringify({ ac: [], now }));
+      nowMs = 1_800_000_061_000;
+
+      expect((await requestTraffic()).status).toBe(503);
+    },
+  );
+
+  it('adds the delay of the feed to the age of a position', async () => {
+    setFeedResponse(200, JSON.stringify({ ac: [NEAR_RECORD], now: 1_800_000_000 }));
+    nowMs = 1_800_000_020_000;
+
+    expect((await requestTraffic()).data.aircraft[0].positionAgeS).toBe(22);
+  });
+
   it('times out', async () => {
     feedTimeoutMs = 20;
     handleFeedRequest.mockImplementation(() => undefined);

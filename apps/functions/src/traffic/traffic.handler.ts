@@ -27,7 +27,7 @@ export function createTrafficHandler(
 ): (request: IncomingMessage, response: ServerResponse) => Promise<void> {
   const limiter = new CallerLimiter(getNowMs);
   const cache = new TrafficCache(
-    (center, radiusM) => fetchFeedAircraft(getFeedSettings(), center, radiusM),
+    (center, radiusM) => fetchFeedAircraft(getFeedSettings(), center, radiusM, getNowMs()),
     getNowMs,
   );
 

@@ -115,6 +115,15 @@ describe('courses', () => {
     expect(app.device.openedUrls).toEqual(['https://campus.example.com/mod/view.php?id=213']);
   });
 
+  it('offer the campus for a document that fails to download', async () => {
+    const route = { name: 'LessonDocument', params: { lessonId: '208' } };
+    const app = await renderSignedIn(route, { modes: { campus: 'failing' } });
+
+    await pressButton('Open on the campus');
+
+    expect(app.device.openedUrls).toEqual(['https://campus.example.com/mod/view.php?id=208']);
+  });
+
   it('keep an opened image offline', async () => {
     const app = await renderSignedIn(createLessonRoute('203'));
     await screen.findByLabelText(/away from people$/);

@@ -12,5 +12,7 @@ export function CertificateScreen({ route }: ScreenProps<'Certificate'>): ReactN
     ({ id }) => id === route.params.certificateId,
   );
   if (!certificate) return <MissingRecordScreen title={t('kind.certificate')} />;
-  return <CertificateView id={certificate.id} title={certificate.title} />;
+  return (
+    <CertificateView id={certificate.id} title={certificate.title} campusUrl={certificate.pdfUrl} />
+  );
 }

@@ -18,6 +18,7 @@ export function LessonDocumentScreen({ route }: ScreenProps<'LessonDocument'>): 
   return (
     <DocumentView
       title={lesson.title}
+      campusUrl={lesson.campusUrl}
       path={getMediaPath(media)}
       fileName={fileName}
       mimeType={mimeType}

@@ -33,7 +33,8 @@ export function LessonScreen({ route }: ScreenProps<'Lesson'>): ReactNode {
     );
   }
   if (lesson.type === 'video') return <VideoLesson lesson={lesson} />;
-  if (content.kind === 'certificate') return <CertificateView id={id} title={title} />;
+  if (content.kind === 'certificate')
+    return <CertificateView id={id} title={title} campusUrl={lesson.campusUrl} />;
   if ('blocks' in content)
     return <ArticleLesson courseTitle={course.title} lesson={lesson} blocks={content.blocks} />;
   return <ActivityLesson courseTitle={course.title} lesson={lesson} />;

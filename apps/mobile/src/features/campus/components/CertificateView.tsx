@@ -4,7 +4,13 @@ import { getCertificatePath } from '../campus.schema';
 import { useRefreshCampus } from '../useCampusSync';
 import { DocumentView, PDF_MIME_TYPE } from './DocumentView';
 
-export function CertificateView({ id, title }: { id: string; title: string }): ReactNode {
+interface CertificateViewProps {
+  id: string;
+  title: string;
+  campusUrl: string;
+}
+
+export function CertificateView({ id, title, campusUrl }: CertificateViewProps): ReactNode {
   const { campus } = useDependencies();
   const refreshCampus = useRefreshCampus();
 
@@ -18,6 +24,7 @@ export function CertificateView({ id, title }: { id: string; title: string }): R
   return (
     <DocumentView
       title={title}
+      campusUrl={campusUrl}
       path={getCertificatePath(id)}
       fileName={`${title}.pdf`}
       mimeType={PDF_MIME_TYPE}

@@ -12,6 +12,7 @@ export const PDF_MIME_TYPE = 'application/pdf';
 
 interface DocumentViewProps {
   title: string;
+  campusUrl: string;
   path: string;
   fileName: string;
   mimeType: string;
@@ -21,6 +22,7 @@ interface DocumentViewProps {
 /** Downloads a document once, shows it if the platform can, and shares it. */
 export function DocumentView({
   title,
+  campusUrl,
   path,
   fileName,
   mimeType,
@@ -36,7 +38,12 @@ export function DocumentView({
     return (
       <Screen title={title}>
         {failure ? (
-          <FailureState title={t('downloadFailedTitle')} failure={failure} onRetry={retry} />
+          <FailureState
+            title={t('downloadFailedTitle')}
+            failure={failure}
+            campusUrl={campusUrl}
+            onRetry={retry}
+          />
         ) : (
           <SkeletonGroup>
             <Skeleton height={260} borderRadius={radius.card} />

@@ -14,7 +14,6 @@ import { runWithSession } from '../../auth/session.service';
 import { campusStrings } from '../campus.strings';
 import { FailureState } from '../components/FailureState';
 import { LessonProgressButton } from '../components/LessonProgressButton';
-import { canCompleteLesson } from '../course.rules';
 import { useOpenCampusPage } from '../useCampusActions';
 import { AttemptPanel } from './AttemptPanel';
 import { PlayerPanel } from './PlayerPanel';
@@ -86,10 +85,7 @@ export function VideoLesson({ lesson }: { lesson: Lesson }): ReactNode {
   if (attempt) return <VideoPlayback lesson={lesson} attempt={attempt} onReload={reloadVideo} />;
   if (video?.status === 'campus-only') {
     return (
-      <Screen
-        title={lesson.title}
-        footer={canCompleteLesson(lesson) && <LessonProgressButton lesson={lesson} />}
-      >
+      <Screen title={lesson.title} footer={<LessonProgressButton lesson={lesson} variant="text" />}>
         <EmptyState
           icon="play-box-outline"
           title={t('campusOnlyTitle')}
@@ -108,6 +104,7 @@ export function VideoLesson({ lesson }: { lesson: Lesson }): ReactNode {
         <FailureState
           title={t('failedTitle')}
           failure={getCampusFailure(error)}
+          campusUrl={lesson.campusUrl}
           onRetry={reloadVideo}
         />
       ) : (
