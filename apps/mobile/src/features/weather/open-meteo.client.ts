@@ -1,5 +1,6 @@
 import type { ForecastSource, SiteWeather, SunTimes, WeatherHour } from '@hoverbook/core/forecast';
 import { DAY_MS, SECOND_MS, toIsoInstant } from '@hoverbook/core/time';
+import { isSupportedTimeZone } from '@hoverbook/core/time-zone';
 import { z } from 'zod';
 import { createForecastHttpClient } from './forecast-http.client';
 
@@ -35,7 +36,7 @@ const hourlySeriesFields = {
 };
 
 const responseSchema = z.object({
-  timezone: z.string().refine(isSupportedTimeZone, 'Expected an IANA time zone that Intl supports'),
+  timezone: z.string().refine(isSupportedTimeZone, 'Expected a supported IANA time zone'),
   utc_offset_seconds: z.number(),
   elevation: z.number().nullable().default(null),
   hourly_units: z.object({
@@ -53,15 +54,6 @@ type OpenMeteoResponse = z.infer<typeof responseSchema>;
 /** The server names the unit "undefined" for a series that the weather model lacks. */
 function createUnitSchema(unit: string): z.ZodType<string | undefined> {
   return z.literal([unit, 'undefined']).optional();
-}
-
-function isSupportedTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en-US', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
 }
 
 function convertEpochSeconds(epochS: number): string {
