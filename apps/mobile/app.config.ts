@@ -11,6 +11,7 @@ const USAGE_TEXTS = {
     NSCameraUsageDescription: 'Hoverbook uses the camera to add photos to your flights.',
     NSPhotoLibraryUsageDescription: 'Hoverbook adds the photos that you choose to your flights.',
     NSPhotoLibraryAddUsageDescription: 'Hoverbook saves a flight’s story image when you ask it to.',
+    NSMotionUsageDescription: 'Hoverbook doesn’t read your motion or fitness activity.',
   },
   es: {
     NSLocationWhenInUseUsageDescription:
@@ -18,6 +19,7 @@ const USAGE_TEXTS = {
     NSCameraUsageDescription: 'Hoverbook usa la cámara para añadir fotos a tus vuelos.',
     NSPhotoLibraryUsageDescription: 'Hoverbook añade a tus vuelos las fotos que elijas.',
     NSPhotoLibraryAddUsageDescription: 'Hoverbook guarda la imagen de un vuelo cuando se lo pides.',
+    NSMotionUsageDescription: 'Hoverbook no lee tus datos de movimiento ni de actividad física.',
   },
 };
 
@@ -64,10 +66,13 @@ const config: ExpoConfig = {
       {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // expo-location links Core Motion, and App Store Connect rejects that without a text.
+        motionUsagePermission: USAGE_TEXTS.en.NSMotionUsageDescription,
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    // The plugin's backup rules would leave the logbook out of a transfer to a new Android phone.
+    // SecureStore discards a restored credential, whose key stays on the previous phone.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
