@@ -1,3 +1,4 @@
+import { DAY_MS } from '@hoverbook/core/time';
 import { useTheme } from '@hoverbook/ui';
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
@@ -22,13 +23,17 @@ function getSharedOptions({
   minWallClockMs,
   maxWallClockMs,
 }: DateTimePickerProps): SharedOptions {
-  const toLimit = (limitMs: number | undefined): Date | undefined =>
-    mode === 'date' && limitMs !== undefined ? new Date(limitMs) : undefined;
+  // Limits cover whole days: iOS clamps the time of day to them, and the library throws if the
+  // minimum exceeds the maximum, as wall-clock times can in a repeated daylight-saving hour.
+  const toLimit = (limitMs: number | undefined, timeOfDayMs: number): Date | undefined =>
+    mode === 'date' && limitMs !== undefined
+      ? new Date(Math.floor(limitMs / DAY_MS) * DAY_MS + timeOfDayMs)
+      : undefined;
   return {
     mode,
     timeZoneName: 'UTC',
-    minimumDate: toLimit(minWallClockMs),
-    maximumDate: toLimit(maxWallClockMs),
+    minimumDate: toLimit(minWallClockMs, 0),
+    maximumDate: toLimit(maxWallClockMs, DAY_MS - 1),
   };
 }
 

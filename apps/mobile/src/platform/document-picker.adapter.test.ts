@@ -30,6 +30,17 @@ describe('pickFiles', () => {
     expect([...(await handle.read(1, 1))]).toEqual([2]);
   });
 
+  it('reads a streamed file whose native copy is empty', async () => {
+    const pickedFile = await pickFileWithContent(Uint8Array.of(1, 2, 3));
+    jest
+      .spyOn(File.prototype, 'copy')
+      .mockImplementationOnce(async (destination) => destination.create());
+
+    const handle = await pickedFile.openReadHandle();
+
+    expect([...(await handle.read(0, 3))]).toEqual([1, 2, 3]);
+  });
+
   it('returns no files when the user cancels', async () => {
     jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 
@@ -54,6 +65,22 @@ describe('pickDirectory', () => {
       ['backup.zip', 0],
       ['backup (2).zip', 2],
     ]);
+  });
+
+  it('takes the next name when the listing did not reveal a collision', async () => {
+    const directory = new Directory(Paths.cache, 'opaque');
+    directory.create();
+    pickDirectoryAsync.mockResolvedValue(directory);
+    const error = Object.assign(new Error('Exists'), { code: 'ERR_DESTINATION_ALREADY_EXISTS' });
+    // The first move renames the staging file, and the second one targets `directory`.
+    const { move } = File.prototype;
+    jest.spyOn(File.prototype, 'move').mockImplementationOnce(move).mockRejectedValueOnce(error);
+
+    const pickedDirectory = await documentPicker.pickDirectory();
+    const handle = await pickedDirectory.createFile('backup.zip', 'application/zip');
+    await handle.close();
+
+    expect(directory.list().map(({ name }) => name)).toEqual(['backup (2).zip']);
   });
 
   it.each(['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'])(

@@ -1,6 +1,16 @@
 import { type File, FileMode } from 'expo-file-system';
-import type { FileReadHandle, FileWriteHandle } from './file-store';
+import type { FileContent, FileReadHandle, FileWriteHandle } from './file-store';
 import { deleteIfPresent } from './temporary-files.adapter';
+
+/*
+ * An empty Uint8Array must not reach expo-file-system. Hermes gives it a null data pointer, which
+ * Expo's Swift bridge unwraps, and that terminates the app.
+ */
+
+export function createFileWithContent(file: File, content: FileContent): void {
+  if (content.length === 0) file.create();
+  else file.write(content);
+}
 
 export function openReadHandle(file: File): FileReadHandle {
   const handle = file.open(FileMode.ReadOnly);
@@ -32,7 +42,9 @@ export function openWriteHandle(
   }
 
   return {
-    write: (chunk) => handle.writeBytes(chunk),
+    write(chunk) {
+      if (chunk.length > 0) handle.writeBytes(chunk);
+    },
     async close() {
       closeHandle();
       await commitFile();

@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { openReadHandle, openWriteHandle } from './file-handles.adapter';
+import { createFileWithContent, openReadHandle, openWriteHandle } from './file-handles.adapter';
 import { type FileStore, validateRelativePath } from './file-store';
 import {
   allocateTemporaryFile,
@@ -60,7 +60,8 @@ export const fileStore: FileStore = {
   readBytes: async (path) => getFile(path).bytes(),
   readText: async (path) => getFile(path).text(),
   openReadHandle: async (path) => openReadHandle(getFile(path)),
-  write: (path, content) => replaceFile(path, (stagingFile) => stagingFile.write(content)),
+  write: (path, content) =>
+    replaceFile(path, (stagingFile) => createFileWithContent(stagingFile, content)),
   async openWriteHandle(path) {
     const destination = getFile(path);
     const stagingFile = allocateTemporaryFile();

@@ -1,6 +1,11 @@
-import { LineLayer, MapView as NativeMapView, setTelemetryEnabled } from '@rnmapbox/maps';
+import {
+  LineLayer,
+  MapView as NativeMapView,
+  MarkerView,
+  setTelemetryEnabled,
+} from '@rnmapbox/maps';
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { NativeModules, View } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { MapViewProps } from './map-view';
 import { createMapView } from './map-view.adapter';
@@ -152,6 +157,12 @@ describe('the camera', () => {
 
     expect(mockSetCamera).not.toHaveBeenCalled();
   });
+});
+
+it('lets a tap pass through a marker', async () => {
+  await renderMap({ markers: [{ id: 'pin', coordinates: CENTER, view: <View /> }] });
+
+  expect(screen.UNSAFE_getByType(MarkerView).props.pointerEvents).toBe('none');
 });
 
 describe('a long press', () => {

@@ -70,7 +70,14 @@ function MapboxMap({ hasToken, ...props }: MapViewProps & { hasToken: boolean })
           <MapboxLayer key={layer.id} layer={layer} previousLayerId={layers[index - 1]?.id} />
         ))}
         {markers.map(({ id, coordinates, anchor = CENTER_ANCHOR, view }) => (
-          <MarkerView key={id} coordinate={toPosition(coordinates)} anchor={anchor} allowOverlap>
+          <MarkerView
+            key={id}
+            coordinate={toPosition(coordinates)}
+            anchor={anchor}
+            allowOverlap
+            // On Android, a marker otherwise takes the taps within its bounds from the map.
+            pointerEvents="none"
+          >
             {view}
           </MarkerView>
         ))}

@@ -63,6 +63,7 @@ export interface MapMarker {
   coordinates: Coordinates;
   /** The point of `view` that lies on `coordinates`, as fractions of its size. Default: centre. */
   anchor?: { x: number; y: number };
+  /** Receives no touches. */
   view: ReactElement;
 }
 

@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { createFileWithContent } from './file-handles.adapter';
 import { sanitizeFileName } from './file-name';
 import type { SharedFileOptions, ShareSheet } from './share-sheet';
 import { allocateTemporaryFile } from './temporary-files.adapter';
@@ -16,5 +17,6 @@ async function shareTemporaryFile(
 
 export const shareSheet: ShareSheet = {
   shareFile: (uri, options) => shareTemporaryFile(options, (file) => new File(uri).copy(file)),
-  shareContent: (content, options) => shareTemporaryFile(options, (file) => file.write(content)),
+  shareContent: (content, options) =>
+    shareTemporaryFile(options, (file) => createFileWithContent(file, content)),
 };

@@ -9,6 +9,8 @@ function createPlayers() {
   const nativePlayer = {
     duration: 30,
     currentTime: 0,
+    playing: false,
+    playbackRate: 1,
     timeUpdateEventInterval: 0,
     play: jest.fn(),
     pause: jest.fn(),
@@ -47,6 +49,35 @@ it('leaves the ended state on a seek', () => {
   player.seekTo(5);
 
   expect(player.store.getState()).toMatchObject({ hasEnded: false, positionS: 5 });
+});
+
+describe('a new playback rate', () => {
+  it('applies at once during playback', () => {
+    const { nativePlayer, player } = createPlayers();
+    nativePlayer.playing = true;
+
+    player.setPlaybackRate(2);
+
+    expect(nativePlayer.playbackRate).toBe(2);
+  });
+
+  it('does not reach a paused native player', () => {
+    const { nativePlayer, player } = createPlayers();
+
+    player.setPlaybackRate(2);
+
+    expect(nativePlayer.playbackRate).toBe(1);
+  });
+
+  it('applies when playback resumes', () => {
+    const { events, nativePlayer, player } = createPlayers();
+    player.setPlaybackRate(2);
+
+    nativePlayer.playing = true;
+    events.emit('playingChange', { isPlaying: true });
+
+    expect(nativePlayer.playbackRate).toBe(2);
+  });
 });
 
 it('ignores calls after release', () => {

@@ -8,6 +8,7 @@ export function createVideoPlayer(uri: string): VideoPlayer {
   const store = createStore(() => INITIAL_VIDEO_STATE);
   const player = createNativePlayer({ uri });
   let isReleased = false;
+  let playbackRate = 1;
 
   const subscriptions = [
     player.addListener('statusChange', ({ status }) => {
@@ -21,13 +22,21 @@ export function createVideoPlayer(uri: string): VideoPlayer {
     player.addListener('sourceLoad', ({ duration }) =>
       store.setState({ durationS: duration || null }),
     ),
-    player.addListener('playingChange', ({ isPlaying }) => store.setState({ isPlaying })),
+    player.addListener('playingChange', ({ isPlaying }) => {
+      applyPlaybackRate();
+      store.setState({ isPlaying });
+    }),
     player.addListener('timeUpdate', ({ currentTime }) =>
       store.setState({ positionS: currentTime }),
     ),
     player.addListener('playToEnd', () => store.setState({ hasEnded: true, isPlaying: false })),
   ];
   player.timeUpdateEventInterval = VIDEO_POSITION_INTERVAL_S;
+
+  /** Waits for playback, because setting the native rate starts a paused player on iOS. */
+  function applyPlaybackRate(): void {
+    if (player.playing && player.playbackRate !== playbackRate) player.playbackRate = playbackRate;
+  }
 
   function View(): ReactElement {
     return (
@@ -58,7 +67,8 @@ export function createVideoPlayer(uri: string): VideoPlayer {
       store.setState({ positionS, hasEnded: false });
     },
     setPlaybackRate(rate) {
-      if (!isReleased) player.playbackRate = rate;
+      playbackRate = rate;
+      if (!isReleased) applyPlaybackRate();
     },
     release() {
       if (isReleased) return;
