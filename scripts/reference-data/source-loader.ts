@@ -15,7 +15,7 @@ export interface SourceFailure {
   reason: string;
 }
 
-export interface SourceLoader {
+interface SourceLoader {
   /** Returns `null`, and adds to `failures`, if the file is unavailable or `parse` throws. */
   parseFile: <Content>(
     file: SourceFile,

@@ -6,7 +6,7 @@ import type { ZoneGuidance, ZoneKind } from '../../apps/mobile/src/features/zone
 import type { CountryCode } from './countries';
 import type { PublishedZone } from './published-zone';
 
-export type AirfieldKind = Extract<ZoneKind, 'aerodrome' | 'heliport'>;
+type AirfieldKind = Extract<ZoneKind, 'aerodrome' | 'heliport'>;
 
 interface ZoneRule {
   ruleRef: GlossaryTermId;

@@ -50,7 +50,7 @@ const FULL_COVERAGE: CountryCoverage = {
 };
 
 /** From 40 to 41 N: full data from 4 to 3 W, positions only to 2 W, then a country without data. */
-export const ZONE_INDEX: ZoneIndex = {
+const ZONE_INDEX: ZoneIndex = {
   sources: [],
   coverageByCountry: {
     ES: FULL_COVERAGE,

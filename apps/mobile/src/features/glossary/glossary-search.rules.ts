@@ -14,7 +14,7 @@ interface SearchEntry {
 }
 
 /** In alphabetical order of the titles. */
-export type GlossaryIndex = readonly SearchEntry[];
+type GlossaryIndex = readonly SearchEntry[];
 
 function toSearchText(text: string): string {
   const words = normalizeSearchText(text).match(/[a-z0-9]+/g) ?? [];

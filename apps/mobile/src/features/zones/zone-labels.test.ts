@@ -1,4 +1,6 @@
-import { getZoneCitation, getZoneName } from './zone-labels';
+import { createFormatter } from '../../i18n/formatter';
+import { DEFAULT_SETTINGS } from '../settings/settings.schema';
+import { describeZoneCoverage, getZoneCitation, getZoneName } from './zone-labels';
 
 it.each([
   ['CTR MADRID', 'CTR Madrid'],
@@ -19,4 +21,12 @@ it.each([
   ['from-a-newer-release', 'en', ''],
 ])('cites %s in %s as "%s"', (ruleRef, language, expected) => {
   expect(getZoneCitation(ruleRef, language)).toBe(expected);
+});
+
+it("qualifies the checked types in a flight's record", () => {
+  const coverage = { coveredTypes: ['aerodrome'], dataDate: null };
+
+  expect(describeZoneCoverage(coverage, createFormatter('en', DEFAULT_SETTINGS))).toMatch(
+    /^Checked: aerodromes. The data has gaps, so other zones may apply. Not checked: heliports/,
+  );
 });

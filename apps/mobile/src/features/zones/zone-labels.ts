@@ -59,5 +59,7 @@ export function createCoverageSentences(
 /** Returns what was and was not checked, and the date of the data. */
 export function describeZoneCoverage(coverage: Coverage, formatter: Formatter): string {
   const { checked, unchecked, dataDate } = createCoverageSentences(coverage, formatter);
-  return [checked, unchecked, dataDate].filter(Boolean).join(' ');
+  // A snapshot does not store the caveats of its sources.
+  const gapsNote = checked && createTranslator(zoneStrings, formatter.language)('gapsNote');
+  return [checked, gapsNote, unchecked, dataDate].filter(Boolean).join(' ');
 }

@@ -55,6 +55,7 @@ export const zoneStrings = defineStrings('zones', {
     checkedTypes: 'Checked: {{types}}.',
     uncheckedTypes: 'Not checked: {{types}}.',
     neverChecked: 'NOTAMs, urban and infrastructure zones',
+    gapsNote: 'The data has gaps, so other zones may apply.',
     dataDate: 'Data from {{date}}.',
     positionsOnlyNote:
       'Aerodromes and heliports are positions from an unofficial, incomplete list. Their zones can reach beyond {{radius}}.',
@@ -129,6 +130,7 @@ export const zoneStrings = defineStrings('zones', {
     checkedTypes: 'Comprobado: {{types}}.',
     uncheckedTypes: 'Sin comprobar: {{types}}.',
     neverChecked: 'NOTAM, zonas urbanas y de infraestructuras',
+    gapsNote: 'Los datos tienen lagunas, así que puede haber otras zonas.',
     dataDate: 'Datos del {{date}}.',
     positionsOnlyNote:
       'Los aeródromos y helipuertos son posiciones de una lista no oficial e incompleta. Sus zonas pueden llegar a más de {{radius}}.',

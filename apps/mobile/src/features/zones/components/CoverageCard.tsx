@@ -1,14 +1,11 @@
-import { Button, Card, type ForegroundColor, Icon, type IconName, Row, Text } from '@hoverbook/ui';
+import { Card, type ForegroundColor, Icon, type IconName, Row, Text } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
-import { useOpenLink } from '../../../components/useOpenLink';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
 import type { ZoneCoverage } from '../zone-coverage.rules';
 import { createCoverageSentences } from '../zone-labels';
 import { QUERY_RADIUS_M } from '../zone-query.rules';
 import { zoneStrings } from '../zones.strings';
-
-/** EASA's list of national aviation authorities and their zone maps. */
-const AUTHORITY_LIST_URL = 'https://www.easa.europa.eu/en/domains/civil-drones/naa';
+import { OfficialMapButton } from './OfficialMapButton';
 
 interface CoverageLineProps {
   icon: IconName;
@@ -31,7 +28,6 @@ function CoverageLine({ icon, iconColor, text }: CoverageLineProps): ReactNode {
 export function CoverageCard({ coverage }: { coverage: ZoneCoverage }): ReactNode {
   const t = useStrings(zoneStrings);
   const formatter = useFormatter();
-  const openLink = useOpenLink();
   const { countries, hasPositionsOnly, isNearBorder } = coverage;
   const { checked, unchecked, dataDate } = createCoverageSentences(coverage, formatter);
   const officialMaps = countries.flatMap((country) => country.officialMap ?? []);
@@ -63,23 +59,10 @@ export function CoverageCard({ coverage }: { coverage: ZoneCoverage }): ReactNod
           />
         )}
       </Card>
-      {officialMaps.map(({ name, url }) => (
-        <Button
-          key={url}
-          variant="tint"
-          icon="open-in-new"
-          label={t('openOfficialMap', { name })}
-          onPress={() => openLink(url)}
-        />
+      {officialMaps.map((map) => (
+        <OfficialMapButton key={map.url} map={map} />
       ))}
-      {!hasEveryOfficialMap && (
-        <Button
-          variant="tint"
-          icon="open-in-new"
-          label={t('findOfficialMap')}
-          onPress={() => openLink(AUTHORITY_LIST_URL)}
-        />
-      )}
+      {!hasEveryOfficialMap && <OfficialMapButton map={null} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { Callout, MapSheet, SkeletonList } from '@hoverbook/ui';
+import { Callout, MapSheet, Row, Skeleton, SkeletonGroup, Stack, radius } from '@hoverbook/ui';
 import { type ReactNode, useState } from 'react';
 import { commonStrings } from '../../../i18n/common.strings';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
@@ -8,12 +8,31 @@ import type { Restriction } from '../zone-query.rules';
 import { getReportTitle } from '../zone.presenter';
 import { useRetryZones, useZoneReport } from '../zones.store';
 import { zoneStrings } from '../zones.strings';
+import { OfficialMapButton } from './OfficialMapButton';
 import { ZoneDetailSheet } from './ZoneDetailSheet';
 import { ZoneReportView } from './ZoneReportView';
+
+const SKELETON_ROW_COUNT = 5;
 
 interface ZoneSheetProps {
   location: Pick<CurrentLocation, 'coordinates' | 'name' | 'source'>;
   onHeightChange: (height: number) => void;
+}
+
+function RestrictionsSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
+        <Row key={rowIndex} gap="md">
+          <Skeleton width={40} height={40} borderRadius={radius.tile} />
+          <Stack gap="sm" fill>
+            <Skeleton width="70%" />
+            <Skeleton width="45%" />
+          </Stack>
+        </Row>
+      ))}
+    </SkeletonGroup>
+  );
 }
 
 /** Lists the restrictions around `location`. */
@@ -39,7 +58,7 @@ export function ZoneSheet({ location, onHeightChange }: ZoneSheetProps): ReactNo
         resetKey={location.source === 'gps' ? 'gps' : coordinatesText}
       >
         <LocationNotice />
-        {isPending && <SkeletonList rowCount={4} />}
+        {isPending && <RestrictionsSkeleton />}
         {isError && (
           <Callout
             tone="danger"
@@ -47,6 +66,7 @@ export function ZoneSheet({ location, onHeightChange }: ZoneSheetProps): ReactNo
             action={{ label: tCommon('tryAgain'), onPress: retry }}
           />
         )}
+        {isError && <OfficialMapButton map={null} />}
         {report && <ZoneReportView report={report} onSelect={setSelectedRestriction} />}
       </MapSheet>
       {selectedRestriction && (
