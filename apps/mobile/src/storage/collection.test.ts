@@ -102,10 +102,23 @@ describe.each([
 
     expect(openNotes().list()).toMatchObject([{ id: 'b' }]);
   });
+});
 
-  it('is not overwritten by a save', () => {
+describe('saving over an unreadable record', () => {
+  it('quarantines the text of an invalid record', () => {
+    storage.records.set('notes/a', '{"text":"torn');
+
+    openNotes().save({ id: 'a', text: 'new' });
+
+    expect(openNotes().get('a').text).toBe('new');
+    expect(storage.records.getString('quarantine/notes/a')).toBe('{"text":"torn');
+  });
+
+  it('rejects if the record has a newer schemaVersion', () => {
+    storage.records.set('notes/a', '{"schemaVersion":2}');
+
     expect(() => openNotes().save({ id: 'a', text: 'new' })).toThrow('cannot be overwritten');
-    expect(storage.records.getString('notes/a')).toBe(storedText);
+    expect(storage.records.getString('notes/a')).toBe('{"schemaVersion":2}');
   });
 });
 

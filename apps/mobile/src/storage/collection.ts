@@ -26,7 +26,8 @@ export interface UnreadableRecord {
 
 /**
  * The records of one type, one storage key each. Every write reaches storage before it changes
- * memory, and throws if it fails. An unreadable record is never overwritten by an edit.
+ * memory, and throws if it fails. A write can replace an invalid record, whose stored text is then
+ * kept under a `quarantine/` key, but never a record of a newer schema.
  */
 export class Collection<T extends StoredRecord = StoredRecord> {
   /** Notifies subscribers of writes. Records are outside the state, so a write copies nothing. */
@@ -89,10 +90,7 @@ export class Collection<T extends StoredRecord = StoredRecord> {
     return [...this.unreadableById.values()];
   }
 
-  /**
-   * Writes entries with their own `updatedAt`, for restore and sync, and notifies once. An entry
-   * can repair an invalid record, whose stored text is kept under a `quarantine/` key.
-   */
+  /** Writes entries with their own `updatedAt`, for restore and sync, and notifies once. */
   putEntries(entries: readonly Entry<T>[]): void {
     if (entries.length === 0) return;
     try {
@@ -143,9 +141,6 @@ export class Collection<T extends StoredRecord = StoredRecord> {
   }
 
   private writeRecord(id: string, content: object): T {
-    if (this.unreadableById.has(id)) {
-      throw new Error(`Record ${this.getKey(id)} is unreadable and cannot be overwritten`);
-    }
     this.writeEntry({ ...content, ...this.createHeader(id) });
     this.notifySubscribers();
     return this.getOrThrow(id);
