@@ -17,6 +17,8 @@ const pullStateSchema = z.object({
   schemaVersion: z.int(),
   /** Documents that this release could not store. */
   skippedIds: z.array(z.string()),
+  /** Local records that were unreadable, and that no document up to `cursor` repairs. */
+  unreadableIds: z.array(z.string()).default([]),
 });
 
 const syncStateSchema = z.object({

@@ -7,11 +7,20 @@ import type { PullState } from './cloud-backup.schema';
 import { mergeEntry, toEntryJson } from './merge.rules';
 import type { SyncRun } from './sync-run';
 
-function getPullState(run: SyncRun, { name, schemaVersion }: CollectionDefinition): PullState {
+function listUnreadableIds(run: SyncRun, definition: CollectionDefinition): string[] {
+  const unreadableRecords = run.database.getCollection(definition).listUnreadable();
+  return unreadableRecords.map(({ id }) => id);
+}
+
+/** A record that has become unreadable restarts the pull, so that its cloud copy repairs it. */
+function getPullState(run: SyncRun, definition: CollectionDefinition): PullState {
+  const { name, schemaVersion } = definition;
   const pullState = run.getState().pullStateByCollection[name];
-  return pullState?.schemaVersion === schemaVersion
-    ? pullState
-    : { cursor: null, schemaVersion, skippedIds: [] };
+  const unreadableIds = listUnreadableIds(run, definition);
+  const canResume =
+    pullState?.schemaVersion === schemaVersion &&
+    unreadableIds.every((id) => pullState.unreadableIds.includes(id));
+  return canResume ? pullState : { cursor: null, schemaVersion, skippedIds: [], unreadableIds };
 }
 
 /** Until the first pull after a restore, any remote version counts as earlier: clocks can differ. */
@@ -96,10 +105,11 @@ export async function pullCollection(
     if (cursor === null) break;
 
     const { skippedIds, obsoleteFilePaths } = mergeDocuments(run, definition, documents);
+    const unreadableIds = listUnreadableIds(run, definition);
     run.updateState({
       pullStateByCollection: {
         ...run.getState().pullStateByCollection,
-        [name]: { cursor, schemaVersion, skippedIds },
+        [name]: { cursor, schemaVersion, skippedIds, unreadableIds },
       },
     });
     for (const path of obsoleteFilePaths)

@@ -268,3 +268,25 @@ describe('a record restored from a backup file', () => {
     expect(first.flights.get('flight')).toBeUndefined();
   });
 });
+
+describe('a record that is corrupt on the device', () => {
+  it('is repaired from its cloud copy', async () => {
+    first.storage.records.set('flights/flight', '{');
+    first.restart();
+
+    await first.syncLogbook();
+
+    expect(first.flights.get('flight')).toEqual(second.flights.get('flight'));
+  });
+
+  it('restarts the pull only once if it has no cloud copy', async () => {
+    first.storage.records.set('flights/local', '{');
+    first.restart();
+    await first.syncLogbook();
+    const readSpy = jest.spyOn(remote, 'readPage');
+
+    await first.syncLogbook();
+
+    expect(readSpy).not.toHaveBeenCalledWith('flights', null);
+  });
+});
