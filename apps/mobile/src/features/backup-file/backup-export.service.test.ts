@@ -55,7 +55,7 @@ it('counts a file that is not on the device', async () => {
     ignoreProgress,
   );
 
-  expect(result).toEqual({ missingFileCount: 1 });
+  expect(result).toEqual({ missingFileCount: 1, unreadableCount: 0 });
 });
 
 it.each([2, 20])('holds at most one 256 KiB chunk unwritten with %d photos', async (photoCount) => {

@@ -134,7 +134,7 @@ export async function exportBackup(
   { files, getNowMs }: Pick<AppDependencies, 'files' | 'getNowMs'>,
   output: FileWriteHandle,
   reportProgress: ReportProgress,
-): Promise<{ missingFileCount: number }> {
+): Promise<{ missingFileCount: number; unreadableCount: number }> {
   const createdAt = toIsoInstant(getNowMs());
   const logbookChecksum = calculateLogbookChecksum(database);
   let content: BackupContent;
@@ -148,5 +148,8 @@ export async function exportBackup(
     throw error;
   }
   database.getValue(lastBackupFileValue).set({ createdAt, logbookChecksum });
-  return { missingFileCount: content.missingFileCount };
+  return {
+    missingFileCount: content.missingFileCount,
+    unreadableCount: content.manifest.unreadableRecords.length,
+  };
 }

@@ -10,7 +10,8 @@ export const backupFileStrings = defineStrings('backupFile', {
     noChanges: 'No record has changed since then.',
     noBackupMessage: 'If you lose this phone, you could lose your logbook with it.',
     contentTitle: 'Everything in one file',
-    contentText: 'All your records, settings, photos and flight logs. The file isn’t encrypted.',
+    contentText:
+      'All your records, settings, photos and flight logs, but no unsaved drafts. The file isn’t encrypted.',
     destinationTitle: 'Keep it off this phone',
     destinationText: 'Choose a cloud drive, or copy the file to a computer afterwards.',
     saveBackup: 'Save backup file',
@@ -25,6 +26,8 @@ export const backupFileStrings = defineStrings('backupFile', {
     missingFiles_one: '1 photo or track isn’t on this phone, so it isn’t in the file.',
     missingFiles_other:
       '{{count}} photos or tracks aren’t on this phone, so they aren’t in the file.',
+    unreadable_one: '1 record in the file can’t be read, so it can’t be restored.',
+    unreadable_other: '{{count}} records in the file can’t be read, so they can’t be restored.',
     restoreTitle: 'Restore the backup from {{date}}?',
     restoreMessage_one:
       'It has 1 flight. Newer edits on this phone are kept, and records you deleted come back.',
@@ -58,7 +61,8 @@ export const backupFileStrings = defineStrings('backupFile', {
     noChanges: 'Ningún registro ha cambiado desde entonces.',
     noBackupMessage: 'Si pierdes este teléfono, podrías perder tu diario con él.',
     contentTitle: 'Todo en un archivo',
-    contentText: 'Todos tus registros, ajustes, fotos y recorridos. El archivo no va cifrado.',
+    contentText:
+      'Todos tus registros, ajustes, fotos y recorridos, salvo los borradores. El archivo no va cifrado.',
     destinationTitle: 'Guárdalo fuera del teléfono',
     destinationText: 'Elige una unidad en la nube o copia después el archivo a un ordenador.',
     saveBackup: 'Guardar una copia',
@@ -73,6 +77,8 @@ export const backupFileStrings = defineStrings('backupFile', {
     missingFiles_one: '1 foto o recorrido no está en este teléfono, así que no va en el archivo.',
     missingFiles_other:
       '{{count}} fotos o recorridos no están en este teléfono, así que no van en el archivo.',
+    unreadable_one: '1 registro del archivo no se puede leer ni restaurar.',
+    unreadable_other: '{{count}} registros del archivo no se pueden leer ni restaurar.',
     restoreTitle: '¿Restaurar la copia del {{date}}?',
     restoreMessage_one:
       'Tiene 1 vuelo. Se conservan los cambios más recientes de este teléfono y vuelven los registros que eliminaste.',

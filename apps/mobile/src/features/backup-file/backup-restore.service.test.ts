@@ -205,3 +205,13 @@ describe('verifyBackup', () => {
     await fc.assert(property, { seed: 1, numRuns: 500 });
   });
 });
+
+it('counts the records of a backup that cannot be restored', async () => {
+  source.storage.records.set('flights/damaged', '{"remarks":"torn');
+  source.restart();
+  const handle = createMemoryReadHandle(await exportBytes(source));
+
+  const backup = await verifyBackup(handle, ignoreProgress);
+
+  expect(backup.unreadableCount).toBe(1);
+});

@@ -21,6 +21,8 @@ export interface VerifiedBackup {
   manifest: Manifest;
   recordsByCollection: Map<CollectionDefinition, StoredRecord[]>;
   entryByFilePath: Map<string, ZipEntry>;
+  /** Records that neither the exporting release nor this one can read. */
+  unreadableCount: number;
 }
 
 async function readJsonEntry(handle: FileReadHandle, entry: ZipEntry): Promise<unknown> {
@@ -89,12 +91,13 @@ export async function verifyBackup(
     await streamZipEntry(handle, entry, () => undefined);
     entryByFilePath.set(filePath, entry);
   }
+  let unreadableCount = 0;
   // This release may be able to read a record that was too new for the exporting one.
   for (const { collectionName, storedText } of manifest.unreadableRecords) {
     const definition = getDefinition(collectionName);
     const result = definition.parseEntry(parseJson(storedText));
-    if (result.status === 'valid' && !isTombstone(result.entry))
-      recordsByCollection.get(definition)?.push(result.entry);
+    if (result.status !== 'valid') unreadableCount += 1;
+    else if (!isTombstone(result.entry)) recordsByCollection.get(definition)?.push(result.entry);
   }
-  return { handle, manifest, recordsByCollection, entryByFilePath };
+  return { handle, manifest, recordsByCollection, entryByFilePath, unreadableCount };
 }

@@ -65,19 +65,19 @@ export function useBackupFileScreen(): BackupFileViewModel {
     if (!directory) return null;
     const today = toLocalDate(dependencies.getNowMs(), getDeviceTimeZone());
     const output = await directory.createFile(`hoverbook-backup-${today}.zip`, 'application/zip');
-    const { missingFileCount } = await exportBackup(
+    const { missingFileCount, unreadableCount } = await exportBackup(
       database,
       dependencies,
       output,
       createProgressReporter('saving'),
     );
-    return missingFileCount === 0
+    const warnings = [
+      missingFileCount > 0 && t('missingFiles', { count: missingFileCount }),
+      unreadableCount > 0 && t('unreadable', { count: unreadableCount }),
+    ].filter(Boolean);
+    return warnings.length === 0
       ? { tone: 'success', title: t('savedTitle'), message: t('savedMessage') }
-      : {
-          tone: 'warning',
-          title: t('savedTitle'),
-          message: t('missingFiles', { count: missingFileCount }),
-        };
+      : { tone: 'warning', title: t('savedTitle'), message: warnings.join(' ') };
   }
 
   async function verifyAndRestore(handle: FileReadHandle): Promise<Outcome | null> {
@@ -99,14 +99,17 @@ export function useBackupFileScreen(): BackupFileViewModel {
       backup,
       createProgressReporter('restoring'),
     );
-    const message =
-      recordCount + fileCount === 0
-        ? t('nothingRestored')
-        : t('restoredMessage', {
-            records: formatNumber(recordCount),
-            files: formatNumber(fileCount),
-          });
-    return { tone: 'success', title: t('restoredTitle'), message };
+    const title = t('restoredTitle');
+    const summary = t('restoredMessage', {
+      records: formatNumber(recordCount),
+      files: formatNumber(fileCount),
+    });
+    if (backup.unreadableCount > 0) {
+      const warning = t('unreadable', { count: backup.unreadableCount });
+      return { tone: 'warning', title, message: `${summary} ${warning}` };
+    }
+    const message = recordCount + fileCount === 0 ? t('nothingRestored') : summary;
+    return { tone: 'success', title, message };
   }
 
   async function restoreBackupFile(): Promise<Outcome | null> {
