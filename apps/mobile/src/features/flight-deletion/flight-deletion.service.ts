@@ -1,18 +1,10 @@
 import type { FileStore } from '../../platform/file-store';
-import type { CollectionDefinition } from '../../storage/collection-definition';
 import type { Database } from '../../storage/database';
-import type { StoredRecord } from '../../storage/record.schema';
 import { removeRecordWithFiles } from '../../storage/record-files';
 import { detachFlightFromReports } from '../agro/agro-report.service';
 import { removeFlightRuns } from '../checklists/checklist-run.service';
-import { flightPhotoCollection } from '../flights/flight-photo.schema';
 import { flightCollection } from '../flights/flight.schema';
-import { logImportCollection } from '../log-import/log-import.schema';
-
-const ATTACHED_COLLECTIONS: readonly CollectionDefinition<StoredRecord & { flightId: string }>[] = [
-  flightPhotoCollection,
-  logImportCollection,
-];
+import { ATTACHMENT_COLLECTIONS } from '../record-catalog/flight-attachments';
 
 /**
  * Deletes a flight with its photos, logs and checklist runs. Agro reports are legal records and
@@ -30,7 +22,7 @@ export async function deleteFlight(
 
   detachFlightFromReports(database, flightId);
   removeFlightRuns(database, flight);
-  for (const definition of ATTACHED_COLLECTIONS) {
+  for (const definition of ATTACHMENT_COLLECTIONS) {
     const collection = database.getCollection(definition);
     for (const record of collection.list()) {
       if (record.flightId === flightId) await removeRecordWithFiles(collection, files, record);

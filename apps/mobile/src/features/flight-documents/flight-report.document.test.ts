@@ -24,6 +24,7 @@ const MINIMAL_REPORT: FlightReport = {
   assessment: undefined,
   logFigures: null,
   photoDataUris: [],
+  unreadableRecordCount: 0,
 };
 
 const FULL_REPORT: FlightReport = {
@@ -46,6 +47,7 @@ const FULL_REPORT: FlightReport = {
   assessment: buildMatrixAssessment(),
   logFigures: combineLogFigures([buildLogImport()]),
   photoDataUris: [PHOTO_DATA_URI, null, PHOTO_DATA_URI],
+  unreadableRecordCount: 0,
 };
 
 describe('a printed flight report', () => {

@@ -53,6 +53,15 @@ function buildFlightFields({ flight, drone, pilot }: FlightReport, formatter: Fo
   };
 }
 
+function buildUnreadableNotice(
+  { unreadableRecordCount: count }: FlightReport,
+  { language }: Formatter,
+): Block[] {
+  if (count === 0) return [];
+  const text = createTranslator(flightStrings, language)('unreadableAttachments', { count });
+  return [{ type: 'callout', tone: 'warning', text }];
+}
+
 function buildRemarksSection({ flight }: FlightReport, { language }: Formatter): Block[] {
   if (flight.remarks.trim() === '') return [];
   return [
@@ -110,6 +119,7 @@ export function buildFlightDocument(report: FlightReport, formatter: Formatter):
         tone: 'warning',
         text: tFlight(`warning.${warning}`),
       })),
+      ...buildUnreadableNotice(report, formatter),
       { type: 'heading', text: t('flight') },
       buildFlightFields(report, formatter),
       ...buildRemarksSection(report, formatter),

@@ -7,6 +7,7 @@ import type { FlightPhoto } from '../flights/flight-photo.schema';
 import type { Flight } from '../flights/flight.schema';
 import { combineLogFigures, type FlightLogFigures } from '../log-import/log-figures.rules';
 import { logImportCollection } from '../log-import/log-import.schema';
+import { countUnreadableAttachments } from '../record-catalog/flight-attachments';
 import { type RiskAssessment, riskAssessmentCollection } from '../risk/risk-assessment.schema';
 import type { PilotProfile } from '../settings/pilot-profile.schema';
 
@@ -24,6 +25,7 @@ export interface FlightReport {
   logFigures: FlightLogFigures | null;
   /** `null` for a photo whose file is absent or cannot be decoded. */
   photoDataUris: (string | null)[];
+  unreadableRecordCount: number;
 }
 
 async function loadPhotoDataUri(
@@ -63,5 +65,6 @@ export async function loadFlightReport(
       : undefined,
     logFigures: combineLogFigures(logs.filter((log) => log.flightId === flight.id)),
     photoDataUris,
+    unreadableRecordCount: countUnreadableAttachments(database, flight.id),
   };
 }

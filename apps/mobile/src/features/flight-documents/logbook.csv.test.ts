@@ -40,6 +40,17 @@ describe('the logbook CSV', () => {
     expect(record).toMatchObject({ Latitude: '', 'Forecast wind (km/h)': '' });
   });
 
+  it('ends with the count of unreadable flights', () => {
+    const input = { ...buildLogbookInput({ flights: [buildFlight()] }), unreadableFlightCount: 1 };
+
+    const rows = buildLogbookCsvRows(input, TEST_FORMATTERS.en);
+
+    expect(parseCsvRecords(serializeCsv(rows, 'en')).at(-1)).toMatchObject({
+      Date: '1 flight record couldn’t be read and isn’t included.',
+      'Duration (min)': '',
+    });
+  });
+
   it('keeps a formula in the remarks as text', () => {
     expect(exportFlight({ remarks: '=SUM(A1:A9)' }).Remarks).toBe("'=SUM(A1:A9)");
   });

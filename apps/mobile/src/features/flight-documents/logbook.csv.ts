@@ -15,9 +15,12 @@ function roundValue(value: number | null | undefined, decimalCount: number): num
   return typeof value === 'number' ? Number(value.toFixed(decimalCount)) : null;
 }
 
-/** Returns the header and one row for each flight, oldest first, always in metric units. */
+/**
+ * Returns the header and one row for each flight, oldest first, always in metric units. A last row
+ * states `unreadableFlightCount` if it is above 0.
+ */
 export function buildLogbookCsvRows(
-  { period, droneById, pilot }: LogbookExportInput,
+  { period, droneById, pilot, unreadableFlightCount }: LogbookExportInput,
   { language, formatTime, formatUtcOffset }: Formatter,
 ): CsvRow[] {
   const t = createTranslator(logbookExportStrings, language);
@@ -26,7 +29,7 @@ export function buildLogbookCsvRows(
   const weatherCredit = createTranslator(weatherCreditStrings, language)('provider');
   const { getOperationLabel, getWarningLabel } = createFlightLabels(language);
 
-  return buildCsvRows(period.flights, [
+  const rows = buildCsvRows(period.flights, [
     [tExport('date'), ({ startAt, timeZone }) => toLocalDate(startAt, timeZone)],
     [tFlight('takeOff'), ({ startAt, timeZone }) => formatTime(startAt, timeZone)],
     [tFlight('landing'), ({ endAt, timeZone }) => endAt && formatTime(endAt, timeZone)],
@@ -53,4 +56,9 @@ export function buildLogbookCsvRows(
     [`${tFlight('landing')} (UTC)`, (flight) => flight.endAt],
     [t('flightId'), (flight) => flight.id],
   ]);
+  if (unreadableFlightCount === 0) return rows;
+
+  const [titles = []] = rows;
+  const notice = t('unreadableFlights', { count: unreadableFlightCount });
+  return [...rows, titles.map((_title, columnIndex) => (columnIndex === 0 ? notice : null))];
 }

@@ -12,6 +12,10 @@ export const flightStrings = defineStrings('flights', {
     flightCount_one: '1 flight',
     flightCount_other: '{{count}} flights',
     unknownLocation: 'Unknown location',
+    unreadableAttachments_one:
+      '1 photo or flight record that may belong to this flight could not be read and is not included.',
+    unreadableAttachments_other:
+      '{{count}} photos or flight records that may belong to this flight could not be read and are not included.',
     unknownDrone: 'Unknown drone',
     takeOff: 'Take-off',
     landing: 'Landing',
@@ -31,6 +35,10 @@ export const flightStrings = defineStrings('flights', {
     flightCount_one: '1 vuelo',
     flightCount_other: '{{count}} vuelos',
     unknownLocation: 'Lugar desconocido',
+    unreadableAttachments_one:
+      'Falta 1 foto o registro que podría ser de este vuelo, porque no se ha podido leer.',
+    unreadableAttachments_other:
+      'Faltan {{count}} fotos o registros que podrían ser de este vuelo, porque no se han podido leer.',
     unknownDrone: 'Dron desconocido',
     takeOff: 'Despegue',
     landing: 'Aterrizaje',
