@@ -62,9 +62,10 @@ export function FlightPhotosField({ flightId }: { flightId: string }): ReactNode
 
   async function removePhoto(photo: FlightPhoto): Promise<void> {
     setOpenPhotoId(null);
+    const hasFile = dependencies.files.exists(photo.localUri);
     const isConfirmed = await confirm({
       title: t('removeTitle'),
-      message: t('removeMessage'),
+      message: t(hasFile ? 'removeMessage' : 'removeMissingMessage'),
       confirmLabel: tCommon('remove'),
       isDestructive: true,
     });

@@ -15,6 +15,8 @@ export const photoStrings = defineStrings('flightPhotos', {
       'This photo is on another device. To bring it here, restore a backup file made on that device.',
     removePhoto: 'Remove photo',
     removeTitle: 'Remove this photo?',
+    removeMissingMessage:
+      'With cloud backup on, it’s also deleted from the device that has it. This can’t be undone.',
     removeMessage: 'It will be deleted from this flight. This can’t be undone.',
   },
   es: {
@@ -31,6 +33,8 @@ export const photoStrings = defineStrings('flightPhotos', {
       'Esta foto está en otro dispositivo. Para traerla, restaura un archivo de copia hecho en él.',
     removePhoto: 'Quitar foto',
     removeTitle: '¿Quitar esta foto?',
+    removeMissingMessage:
+      'Con la copia en la nube activada, también se elimina del dispositivo que la tiene. No se puede deshacer.',
     removeMessage: 'Se eliminará de este vuelo. No se puede deshacer.',
   },
 });

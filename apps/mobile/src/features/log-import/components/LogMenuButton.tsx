@@ -27,9 +27,10 @@ export function LogMenuButton({
   const [isOpen, setIsOpen] = useState(false);
 
   async function confirmRemoval(): Promise<void> {
+    const isTrackAbsent = log.samplesPath !== null && !files.exists(log.samplesPath);
     const isConfirmed = await confirm({
       title: t('removeTitle'),
-      message: t('removeMessage'),
+      message: t(isTrackAbsent ? 'removeMissingMessage' : 'removeMessage'),
       confirmLabel: tCommon('remove'),
       isDestructive: true,
     });

@@ -26,6 +26,8 @@ export const replayStrings = defineStrings('replay', {
     removeRecord: 'Remove flight record',
     removeTitle: 'Remove this flight record?',
     removeMessage: 'Its track and figures are removed. The flight stays in your logbook.',
+    removeMissingMessage:
+      'With cloud backup on, its track is also deleted from the device that has it. The flight stays in your logbook.',
     removed: 'Flight record removed',
     emptyTitle: 'This file has no track',
     emptyMessage:
@@ -63,6 +65,8 @@ export const replayStrings = defineStrings('replay', {
     removeRecord: 'Quitar el registro de vuelo',
     removeTitle: '¿Quitar este registro de vuelo?',
     removeMessage: 'Se quitan su ruta y sus cifras. El vuelo sigue en tu diario.',
+    removeMissingMessage:
+      'Con la copia en la nube activada, su ruta también se elimina del dispositivo que la tiene. El vuelo sigue en tu diario.',
     removed: 'Registro de vuelo quitado',
     emptyTitle: 'Este archivo no tiene ruta',
     emptyMessage:
