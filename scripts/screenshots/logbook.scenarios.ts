@@ -53,6 +53,20 @@ export const scenarios: Scenario[] = [
   { ...detail, name: 'delete', steps: (page) => clickButton(page, 'Delete flight') },
   { ...detail, name: 'edit', steps: (page) => clickButton(page, 'Edit flight') },
   {
+    ...detail,
+    name: 'edit-other-drone',
+    async steps(page) {
+      await clickButton(page, 'Edit flight');
+      await page.getByRole('button', { name: /^Drone/ }).click();
+      await page.getByRole('radio', { name: /Mavic/ }).click();
+    },
+  },
+  {
+    name: 'detail-in-progress',
+    sampleData: ['default', 'loadRunningFlightSample'],
+    route: { name: 'FlightDetail', params: { flightId: 'sample-flight-open' } },
+  },
+  {
     name: 'add-with-errors',
     route: { name: 'FlightForm' },
     steps: (page) => clickButton(page, 'Save flight'),

@@ -6,6 +6,7 @@ import { useSaveAction } from '../../components/useSaveAction';
 import { useFormatter, useStrings } from '../../i18n/useLocale';
 import type { DronesRoutes } from '../../navigation/drones.routes';
 import { useDependencies } from '../../platform/useDependencies';
+import { pickChangedFields } from '../../storage/changed-fields';
 import { useDatabase } from '../../storage/useDatabase';
 import {
   createDroneFormSchema,
@@ -36,6 +37,7 @@ export function useDroneForm(
   const { createId, getNowMs } = useDependencies();
   const save = useSaveAction();
   const [newDroneId] = useState(createId);
+  const [initialDrone] = useState(drone);
   const [appliedPreset, setAppliedPreset] = useState(() => findPresetByModel(model));
   const [defaultValues] = useState(() => {
     const limits = appliedPreset && toDroneLimits(appliedPreset);
@@ -58,10 +60,11 @@ export function useDroneForm(
   }
 
   async function saveDrone(fields: DroneFields): Promise<void> {
+    const drones = database.getCollection(droneCollection);
     const isSaved = await save(
       () =>
-        drone
-          ? database.getCollection(droneCollection).update(drone.id, fields)
+        initialDrone
+          ? drones.update(initialDrone.id, pickChangedFields(initialDrone, fields))
           : addDrone(database, newDroneId, fields, getNowMs()),
       { successMessage: t('saved') },
     );

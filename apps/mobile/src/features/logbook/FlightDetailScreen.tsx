@@ -1,10 +1,10 @@
-import { Button, Callout, Card, IconButton, Row, Stack, Text } from '@hoverbook/ui';
+import { Button, Callout, Card, EmptyState, IconButton, Row, Stack, Text } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { Screen } from '../../components/Screen';
 import { useFormatter, useStrings } from '../../i18n/useLocale';
 import type { ScreenProps } from '../../navigation/routes';
-import { useRecord } from '../../storage/useDatabase';
+import { useDatabase, useRecord } from '../../storage/useDatabase';
 import { FlightAgroSection } from '../agro/FlightAgroSection';
 import { FlightChecklistsSection } from '../checklists/FlightChecklistsSection';
 import { useFlightPdf } from '../flight-documents/useFlightPdf';
@@ -12,6 +12,8 @@ import { flightCollection } from '../flights/flight.schema';
 import { FlightPhotosField } from '../flights/FlightPhotosField';
 import { flightStrings } from '../flights/flights.strings';
 import { FlightLogsSection } from '../log-import/FlightLogsSection';
+import { useFlightLogs } from '../log-import/log-import.store';
+import { countUnreadableAttachments } from '../record-catalog/flight-attachments';
 import { FlightAssessmentSection } from '../risk/FlightAssessmentSection';
 import { WeatherSnapshotCard } from '../weather/WeatherSnapshotCard';
 import { ZoneSnapshotCard } from '../zones/ZoneSnapshotCard';
@@ -26,7 +28,23 @@ export function FlightDetailScreen({ navigation, route }: ScreenProps<'FlightDet
   const formatter = useFormatter();
   const flight = useRecord(flightCollection, flightId);
   const flightPdf = useFlightPdf(flightId);
+  const hasLogs = useFlightLogs(flightId).length > 0;
+  const unreadableCount = countUnreadableAttachments(useDatabase(), flightId);
   if (!flight) return <MissingRecordScreen title={t('flight')} />;
+
+  if (flight.status === 'in_progress') {
+    const openFlightTab = (): void => navigation.popTo('Tabs', { screen: 'Flight' });
+    return (
+      <Screen title={t('flight')}>
+        <EmptyState
+          icon="quadcopter"
+          title={t('runningTitle')}
+          message={t('runningMessage')}
+          action={{ label: t('openFlightTab'), onPress: openFlightTab }}
+        />
+      </Screen>
+    );
+  }
 
   const date = formatter.formatDate(flight.startAt, flight.timeZone, 'fullDate');
   return (
@@ -68,6 +86,10 @@ export function FlightDetailScreen({ navigation, route }: ScreenProps<'FlightDet
       {flight.acknowledgedWarnings.map((warning) => (
         <Callout key={warning} message={tFlight(`warning.${warning}`)} />
       ))}
+      {unreadableCount > 0 && (
+        <Callout message={tFlight('unreadableAttachments', { count: unreadableCount })} />
+      )}
+      {hasLogs && <FlightLogsSection flightId={flightId} />}
       {flight.remarks !== '' && (
         <Card gap="xs">
           <Text variant="caption" color="tertiary">
@@ -82,7 +104,7 @@ export function FlightDetailScreen({ navigation, route }: ScreenProps<'FlightDet
       <Card>
         <FlightPhotosField flightId={flightId} />
       </Card>
-      <FlightLogsSection flightId={flightId} />
+      {!hasLogs && <FlightLogsSection flightId={flightId} />}
       <FlightChecklistsSection flightId={flightId} />
       <FlightAssessmentSection flightId={flightId} />
       <DeleteFlightButton flightId={flightId} />

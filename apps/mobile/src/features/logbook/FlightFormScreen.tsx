@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@hoverbook/core/time';
-import { Button, Field, ListCard, SelectField, Stepper, Text } from '@hoverbook/ui';
+import { Button, Field, ListCard, SelectField, Stepper } from '@hoverbook/ui';
 import { type ReactNode, useState } from 'react';
 import { DateTimeField } from '../../components/DateTimeField';
 import { FormTextField } from '../../components/FormFields';
@@ -11,10 +11,10 @@ import { useRecord } from '../../storage/useDatabase';
 import { droneCollection } from '../drones/drone.schema';
 import { DronePickerSheet } from '../drones/DronePickerSheet';
 import { MAX_BATTERY_COUNT } from '../flights/flight.rules';
-import { flightCollection } from '../flights/flight.schema';
 import { flightStrings } from '../flights/flights.strings';
 import { OperationTypeChips } from '../flights/OperationTypeChips';
 import { LocationField } from '../locations/LocationField';
+import { SnapshotWarning } from './components/SnapshotWarning';
 import { toFlightFields } from './flight-form.rules';
 import { logbookStrings } from './logbook.strings';
 import { useFlightForm } from './useFlightForm';
@@ -24,9 +24,8 @@ export function FlightFormScreen({ route }: ScreenProps<'FlightForm'>): ReactNod
   const tFlight = useStrings(flightStrings);
   const formatter = useFormatter();
   const nowMs = useNow(MINUTE_MS);
-  const flight = useRecord(flightCollection, route.params?.flightId);
-  const { control, values, errors, changeValues, changeLocation, changeTakeOff, submitForm } =
-    useFlightForm(flight);
+  const form = useFlightForm(route.params?.flightId);
+  const { flight, control, values, errors, changeValues, changeLocation, changeTakeOff } = form;
   const drone = useRecord(droneCollection, values.droneId);
   const [isDroneSheetOpen, setIsDroneSheetOpen] = useState(false);
   const { startMs, endMs, timeZone } = values;
@@ -40,7 +39,12 @@ export function FlightFormScreen({ route }: ScreenProps<'FlightForm'>): ReactNod
   return (
     <Screen
       title={t(flight ? 'editFlight' : 'addPastFlight')}
-      footer={<Button label={t('saveFlight')} onPress={submitForm} />}
+      footer={
+        <>
+          {flight && <SnapshotWarning flight={flight} changes={form.changedValues} />}
+          <Button label={t('saveFlight')} onPress={form.submitForm} />
+        </>
+      }
     >
       <SelectField
         label={t('drone')}
@@ -92,11 +96,6 @@ export function FlightFormScreen({ route }: ScreenProps<'FlightForm'>): ReactNod
         />
       </ListCard>
       <FormTextField control={control} name="remarks" label={tFlight('remarks')} multiline />
-      {(flight?.weatherSnapshot ?? flight?.zoneSnapshot) && (
-        <Text variant="caption" color="tertiary">
-          {t('snapshotNote')}
-        </Text>
-      )}
       <DronePickerSheet
         isOpen={isDroneSheetOpen}
         selectedDroneId={values.droneId}

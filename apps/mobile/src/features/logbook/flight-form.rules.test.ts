@@ -1,7 +1,8 @@
-import { buildFlight, TEST_NOW } from '../../../test/builders';
+import { buildFlight, buildWeatherSnapshot, TEST_NOW } from '../../../test/builders';
 import { createFormatter } from '../../i18n/formatter';
 import { DEFAULT_SETTINGS } from '../settings/settings.schema';
 import {
+  applyFlightEdit,
   applyLocation,
   createFlightFormSchema,
   toFlightFields,
@@ -48,4 +49,38 @@ it('keeps a typed name when the location changes', () => {
   expect(applyLocation(namedValues, TENERIFE, { keepsWallClock: true }).placeName).toBe(
     'Harbour survey',
   );
+});
+
+describe('applyFlightEdit', () => {
+  const weatherSnapshot = buildWeatherSnapshot({ verdict: 'go' });
+  const zoneSnapshot = { restrictions: [], coveredTypes: ['aerodrome'], dataDate: '2026-12-01' };
+  const flight = buildFlight({
+    startAt: '2027-02-10T10:00:00.000Z',
+    weatherSnapshot,
+    zoneSnapshot,
+  });
+
+  it('keeps both snapshots after a small correction of the take-off time', () => {
+    const editedFlight = applyFlightEdit(flight, { startMs: Date.parse('2027-02-10T09:55Z') });
+
+    expect(editedFlight).toMatchObject({ weatherSnapshot, zoneSnapshot });
+  });
+
+  it('drops both snapshots after a move to another site', () => {
+    const editedFlight = applyFlightEdit(flight, { location: TENERIFE });
+
+    expect(editedFlight).toMatchObject({ weatherSnapshot: null, zoneSnapshot: null });
+  });
+
+  it('drops the weather after a move to another day', () => {
+    const editedFlight = applyFlightEdit(flight, { startMs: Date.parse('2027-02-09T10:30Z') });
+
+    expect(editedFlight).toMatchObject({ weatherSnapshot: null, zoneSnapshot });
+  });
+
+  it('resets the verdict after a change of drone', () => {
+    const editedFlight = applyFlightEdit(flight, { droneId: 'other' });
+
+    expect(editedFlight.weatherSnapshot).toEqual({ ...weatherSnapshot, verdict: 'unknown' });
+  });
 });

@@ -17,6 +17,7 @@ import {
 } from '../flights/flight.rules';
 import { type Flight, OPERATION_TYPES } from '../flights/flight.schema';
 import { flightStrings } from '../flights/flights.strings';
+import { type FlightSnapshots, selectSnapshotsForSite } from '../flights/snapshot.rules';
 import type { NamedLocation } from '../locations/location.schema';
 import { findTimeZone } from '../locations/time-zone.rules';
 import { logbookStrings } from './logbook.strings';
@@ -87,6 +88,33 @@ export function toFlightFields({
     startAt,
     endAt,
     durationMin: calculateDurationMin(startAt, endAt),
+  };
+}
+
+/** A snapshot of another site, hour or drone must not be printed as that of the edited flight. */
+export function selectValidSnapshots(
+  flight: Flight,
+  { location, startMs, droneId }: Partial<FlightFormValues>,
+): FlightSnapshots {
+  const { weatherSnapshot, zoneSnapshot } = location
+    ? selectSnapshotsForSite(flight, location)
+    : flight;
+  const isOtherHour =
+    startMs !== undefined && Math.abs(startMs - Date.parse(flight.startAt)) > HOUR_MS;
+  if (!weatherSnapshot || isOtherHour) return { weatherSnapshot: null, zoneSnapshot };
+
+  const isOtherDrone = droneId !== undefined && droneId !== flight.droneId;
+  return {
+    weatherSnapshot: isOtherDrone ? { ...weatherSnapshot, verdict: 'unknown' } : weatherSnapshot,
+    zoneSnapshot,
+  };
+}
+
+export function applyFlightEdit(flight: Flight, changes: Partial<FlightFormValues>): Flight {
+  return {
+    ...flight,
+    ...toFlightFields({ ...toFlightFormValues(flight), ...changes }),
+    ...selectValidSnapshots(flight, changes),
   };
 }
 

@@ -1,7 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildDrone, buildFlight, buildFlightPhoto } from '../../../test/builders';
+import {
+  buildDrone,
+  buildFlight,
+  buildFlightPhoto,
+  buildRunningFlight,
+} from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, pressControl } from '../../../test/user-actions';
+import { buildAgroFlight, buildAgroReport } from '../agro/__fixtures__/agro-builders';
+import { agroReportCollection } from '../agro/agro-report.schema';
 import { droneCollection } from '../drones/drone.schema';
 import { flightPhotoCollection } from '../flights/flight-photo.schema';
 import { flightCollection } from '../flights/flight.schema';
@@ -61,6 +68,46 @@ describe('the list', () => {
     await pressButton('Delete');
 
     expect(await screen.findByText('1 flight')).toBeOnTheScreen();
+  });
+});
+
+describe('the flight detail', () => {
+  it('offers no edit for a flight in progress', async () => {
+    await renderLogbook({
+      route: DETAIL_ROUTE,
+      seed: (database) =>
+        database.getCollection(flightCollection).save(buildRunningFlight({ id: 'flight' })),
+    });
+
+    expect(screen.getByText('This flight isn’t finished yet')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Edit flight' })).toBeNull();
+  });
+
+  it('adds an agro flight to the report of the same job', async () => {
+    const app = await renderLogbook({
+      route: DETAIL_ROUTE,
+      seed(database) {
+        database.getCollection(flightCollection).save(buildAgroFlight({ id: 'flight' }));
+        database.getCollection(agroReportCollection).save(buildAgroReport());
+      },
+    });
+    await pressButton(/^Create .*report/);
+
+    await pressButton('Add this flight to it');
+
+    expect(app.readDatabase().getCollection(agroReportCollection).list()).toMatchObject([
+      { additionalFlightIds: ['flight'] },
+    ]);
+    expect(screen.getByRole('button', { name: 'Share PDF' })).toBeOnTheScreen();
+  });
+
+  it('reports an unreadable photo', async () => {
+    await renderLogbook({
+      route: DETAIL_ROUTE,
+      seed: (_database, { storage }) => storage.records.set('flightPhotos/damaged', '{'),
+    });
+
+    expect(screen.getByText(/^1 photo or flight record .* could not be read/)).toBeOnTheScreen();
   });
 });
 
@@ -158,6 +205,15 @@ describe('photos', () => {
     await renderLogbook({ route: DETAIL_ROUTE, seed: seedPhotos(10) });
 
     expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
+  });
+
+  it('warns that removing an absent photo deletes it from the other device', async () => {
+    await renderLogbook({ route: DETAIL_ROUTE, seed: seedPhotos(1) });
+    await pressButton('Photo 1');
+
+    await pressButton('Remove photo');
+
+    expect(screen.getByText(/also deleted from the device that has it/)).toBeOnTheScreen();
   });
 
   it('labels a photo whose file is absent', async () => {

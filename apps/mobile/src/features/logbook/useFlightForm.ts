@@ -7,12 +7,14 @@ import { useSaveAction } from '../../components/useSaveAction';
 import { useFormatter, useStrings } from '../../i18n/useLocale';
 import { getDeviceTimeZone } from '../../platform/device-time-zone';
 import { useDependencies } from '../../platform/useDependencies';
-import { useCollection } from '../../storage/useDatabase';
+import { pickChangedFields } from '../../storage/changed-fields';
+import { useCollection, useRecord } from '../../storage/useDatabase';
 import { useActiveDrone } from '../drones/drones.store';
 import { createFlightContent } from '../flights/flight.rules';
 import { type Flight, flightCollection } from '../flights/flight.schema';
 import type { NamedLocation } from '../locations/location.schema';
 import {
+  applyFlightEdit,
   applyLocation,
   createFlightFormSchema,
   createPastFlightValues,
@@ -23,8 +25,10 @@ import {
 import { logbookStrings } from './logbook.strings';
 
 interface FlightForm {
+  flight: Flight | undefined;
   control: Control<FlightFormValues>;
   values: FlightFormValues;
+  changedValues: Partial<FlightFormValues>;
   errors: FieldErrors<FlightFormValues>;
   changeValues: (changes: Partial<FlightFormValues>) => void;
   changeLocation: (location: NamedLocation) => void;
@@ -32,14 +36,18 @@ interface FlightForm {
   submitForm: () => void;
 }
 
-/** Edits `flight`, or adds a past flight if it is undefined. */
-export function useFlightForm(flight: Flight | undefined): FlightForm {
+/** Edits a flight, or adds a past flight if `flightId` is undefined. */
+export function useFlightForm(flightId: string | undefined): FlightForm {
   const t = useStrings(logbookStrings);
   const formatter = useFormatter();
   const { createId, getNowMs } = useDependencies();
   const flights = useCollection(flightCollection);
   const activeDrone = useActiveDrone();
   const save = useSaveAction();
+  const storedFlight = useRecord(flightCollection, flightId);
+  const [initialFlight] = useState(storedFlight);
+  // If a sync deletes the flight while the form is open, saving restores it under the same id.
+  const flight = storedFlight ?? initialFlight;
   const isNew = flight === undefined;
   const [newFlightId] = useState(createId);
   const [defaultValues] = useState(() =>
@@ -68,21 +76,22 @@ export function useFlightForm(flight: Flight | undefined): FlightForm {
     changeValues({ startMs, endMs: values.endMs + shiftMs });
   }
 
+  function writeFlight(validValues: FlightFormValues): Flight {
+    return isNew
+      ? flights.save({ id: newFlightId, ...createFlightContent(toFlightFields(validValues)) })
+      : flights.save(applyFlightEdit(flight, pickChangedFields(defaultValues, validValues)));
+  }
+
   async function saveFlight(validValues: FlightFormValues): Promise<void> {
-    const fields = toFlightFields(validValues);
-    const isSaved = await save(
-      () =>
-        isNew
-          ? flights.save({ id: newFlightId, ...createFlightContent(fields) })
-          : flights.update(flight.id, fields),
-      { successMessage: t('saved') },
-    );
+    const isSaved = await save(() => writeFlight(validValues), { successMessage: t('saved') });
     if (isSaved) leaveScreen();
   }
 
   return {
+    flight,
     control: form.control,
     values,
+    changedValues: pickChangedFields(defaultValues, values),
     errors,
     changeValues,
     changeLocation: (location) =>

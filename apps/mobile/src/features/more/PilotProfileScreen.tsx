@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Button, Text } from '@hoverbook/ui';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormNumberField, FormTextField } from '../../components/FormFields';
 import { Screen } from '../../components/Screen';
@@ -8,6 +8,7 @@ import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useSaveAction } from '../../components/useSaveAction';
 import { commonStrings } from '../../i18n/common.strings';
 import { useFormatter, useStrings } from '../../i18n/useLocale';
+import { pickChangedFields } from '../../storage/changed-fields';
 import { useCollection } from '../../storage/useDatabase';
 import {
   PILOT_PROFILE_ID,
@@ -24,14 +25,17 @@ export function PilotProfileScreen(): ReactNode {
   const formatter = useFormatter();
   const profiles = useCollection(pilotProfileCollection);
   const save = useSaveAction();
+  const storedProfile = usePilotProfile();
+  const [initialProfile] = useState(storedProfile);
   const { control, formState, handleSubmit } = useForm({
-    defaultValues: toProfileFormValues(usePilotProfile(), formatter),
+    defaultValues: toProfileFormValues(initialProfile, formatter),
     resolver: zodResolver(createProfileFormSchema(formatter)),
   });
   const leaveScreen = useDiscardGuard(formState.isDirty);
 
   async function saveProfile(profile: PilotProfile): Promise<void> {
-    const isSaved = await save(() => profiles.save({ id: PILOT_PROFILE_ID, ...profile }), {
+    const fields = { ...storedProfile, ...pickChangedFields(initialProfile, profile) };
+    const isSaved = await save(() => profiles.save({ id: PILOT_PROFILE_ID, ...fields }), {
       successMessage: t('profileSaved'),
     });
     if (isSaved) leaveScreen();

@@ -1,11 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { loadSessionSample } from '../../../dev/sample-data/auth.sample';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, pressControl } from '../../../test/user-actions';
 import { seedWholeLogbook } from '../../../test/whole-logbook';
 import { sessionValue } from '../auth/session.schema';
 import { logbookLinkValue, syncStateValue } from '../cloud-backup/cloud-backup.schema';
+import { toBackupDocument } from '../cloud-backup/merge.rules';
+import { droneCollection } from '../drones/drone.schema';
 import { flightCollection } from '../flights/flight.schema';
+import { pilotProfileCollection } from '../settings/pilot-profile.schema';
 
 function renderAsStudent(routeName, seed) {
   return renderApp({
@@ -144,6 +147,45 @@ describe('cloud backup', () => {
     await screen.findByText('Up to date', {}, { timeout: 30_000 });
 
     expect(await readCloudFlights()).toMatchObject([{ fields: { remarks: 'Edited' } }]);
+  });
+
+  /** Applies `changes` to the cloud copy of the only record of `definition`, and pulls it. */
+  async function pullRemoteChange(app, definition, changes) {
+    const updatedAt = '2027-02-17T00:00:00.000Z';
+    const { userId } = app.readDatabase().getValue(sessionValue).get();
+    const readEntry = () => app.readDatabase().getCollection(definition).listEntries()[0];
+    const document = toBackupDocument({ ...readEntry(), ...changes, updatedAt }, 0);
+    await app.dependencies.cloudBackup.openBackup(userId).writeBatch(definition.name, [document]);
+    await fireEventAsync.press(screen.getByText('Back up now', { includeHiddenElements: true }));
+    await waitFor(() => expect(readEntry().updatedAt).toBe(updatedAt));
+  }
+
+  it.each([
+    ['FlightForm', { flightId: 'flight' }, flightCollection, { batteries: 3 }],
+    ['DroneForm', { droneId: 'drone' }, droneCollection, { maxWindKmh: 20 }],
+    ['PilotProfile', undefined, pilotProfileCollection, { priorFlightMin: 600 }],
+  ])('keeps an edit that is pulled while %s is open', async (name, params, definition, changes) => {
+    const { app } = await renderWithBackupOn();
+    await app.navigate(name, params);
+    await pullRemoteChange(app, definition, changes);
+
+    await pressButton(/^Save/);
+
+    expect(app.getRouteName()).toBe('CloudBackup');
+    expect(app.readDatabase().getCollection(definition).list()).toMatchObject([changes]);
+  });
+
+  it('restores a flight whose deletion is pulled while it is being edited', async () => {
+    const { app } = await renderWithBackupOn();
+    await app.navigate('FlightForm', { flightId: 'flight' });
+    fireEvent.changeText(screen.getByLabelText('Remarks'), 'Edited');
+    await pullRemoteChange(app, flightCollection, { deleted: true });
+
+    await pressButton('Save flight');
+
+    expect(app.readDatabase().getCollection(flightCollection).list()).toMatchObject([
+      { id: 'flight', remarks: 'Edited', riskAssessmentId: 'assessment' },
+    ]);
   });
 
   it('shows a refusal in the logbook', async () => {

@@ -16,7 +16,7 @@ function ActivityChart({ monthlyMinutes }: { monthlyMinutes: number[] }): ReactN
   const t = useStrings(logbookStrings);
   const maxMinutes = Math.max(1, ...monthlyMinutes);
   return (
-    <View role="img" aria-label={t('activityChart')} style={styles.chart}>
+    <View accessible role="img" aria-label={t('activityChart')} style={styles.chart}>
       {monthlyMinutes.map((minutes, monthIndex) => (
         <View
           key={monthIndex}
