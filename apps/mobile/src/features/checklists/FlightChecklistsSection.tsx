@@ -14,6 +14,7 @@ export function FlightChecklistsSection({ flightId }: { flightId: string }): Rea
   const closedRuns = runs.filter((run) => !openRuns.includes(run));
   const hasPreFlightRun = runs.some(({ phase }) => phase === 'pre');
   const hasPostFlightRun = runs.some(({ phase }) => phase === 'post');
+  const isPostFlightComplete = runs.some((run) => run.phase === 'post' && run.completedAt !== null);
 
   return (
     <>
@@ -25,12 +26,12 @@ export function FlightChecklistsSection({ flightId }: { flightId: string }): Rea
         {closedRuns.map((run) => (
           <RunRow key={run.id} run={run} />
         ))}
-        {(openRuns.length > 0 || !hasPostFlightRun) && (
+        {(openRuns.length > 0 || !isPostFlightComplete) && (
           <ChecklistStatusRow
             phase="post"
             flightId={flightId}
             runs={openRuns}
-            emptyText={t('notRecorded')}
+            emptyText={t(hasPostFlightRun ? 'startAgain' : 'notRecorded')}
           />
         )}
       </ListCard>

@@ -43,6 +43,17 @@ describe('running a checklist', () => {
     expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName('Battery');
   });
 
+  it('offers a new post-flight run after an incomplete one has expired', async () => {
+    const route = { name: 'FlightDetail', params: { flightId: 'flight' } };
+    const run = buildRun({ phase: 'post', flightId: 'flight', checked: ['battery'] });
+    const app = await renderRoute(route, { run, flight: buildFlight({ id: 'flight' }) });
+    await app.advanceClock(3 * HOUR_MS);
+
+    await pressButton(/^Post-flight checklist/);
+
+    expect(app.getRouteName()).toBe('ChecklistRun');
+  });
+
   it('shows Complete only after the last required item', async () => {
     await renderRoute(RUN_ROUTE, { run: buildRun({ checked: ['propellers', 'lights'] }) });
     expect(screen.getByText('1 required left')).toBeOnTheScreen();
