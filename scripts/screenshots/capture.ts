@@ -1,4 +1,5 @@
 import { readdirSync, rmSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
@@ -55,7 +56,7 @@ async function captureFeature(
       await writeContactSheets(sheetPage, captures, outputDirectory);
       overviewCaptures.push(...captures.slice(0, 1), ...captures.slice(-1));
     } catch (error) {
-      console.log(`  FAILED: ${String(error)}`);
+      console.log(`${name}/${scenario.name} FAILED: ${String(error)}`);
       process.exitCode = 1;
     }
   }
@@ -73,14 +74,25 @@ async function captureScreenshots(): Promise<void> {
   const server = process.env.PREVIEW_URL
     ? { baseUrl: process.env.PREVIEW_URL, close: async () => undefined }
     : await startPreviewServer();
+  const options = {
+    previewUrl: server.baseUrl,
+    variants: values.quick ? QUICK_VARIANTS : ALL_VARIANTS,
+  };
   const browser = await launchChromium();
-  try {
+  // The longest features start first, so that the workers finish together.
+  const queue = features.sort((first, second) => second.scenarios.length - first.scenarios.length);
+
+  async function runWorker(): Promise<void> {
     const context = await createPreviewContext(browser, Number(values.scale));
     const sheetPage = await context.newPage();
-    const variants = values.quick ? QUICK_VARIANTS : ALL_VARIANTS;
-    for (const feature of features) {
-      await captureFeature(feature, { context, previewUrl: server.baseUrl, variants }, sheetPage);
+    for (let feature = queue.shift(); feature; feature = queue.shift()) {
+      await captureFeature(feature, { ...options, context }, sheetPage);
     }
+  }
+
+  try {
+    const workerCount = Math.min(queue.length, availableParallelism());
+    await Promise.all(Array.from({ length: workerCount }, runWorker));
   } finally {
     await browser.close();
     await server.close();
