@@ -65,6 +65,11 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    ...newReport,
+    name: 'form-same-job',
+    sampleData: ['loadLogbookSample', 'loadAgroSameJobSample'],
+  },
+  {
     name: 'form-draft',
     sampleData: edgeCaseData,
     route: { name: 'AgroReport', params: { reportId: 'sample-agro-draft' } },

@@ -103,3 +103,14 @@ export function loadAgroJobFlightsSample({ database }: SampleContext): void {
     });
   }
 }
+
+/** Adds a report for a flight one hour after `sample-flight-6`. */
+export function loadAgroSameJobSample(context: SampleContext): void {
+  const { database } = context;
+  loadAgroJobFlightsSample(context);
+  const flight = readFlightSnapshot(database, 'sample-flight-6-1');
+  if (!flight) throw new Error('Flight sample-flight-6-1 is not in the sample logbook');
+  database
+    .getCollection(agroReportCollection)
+    .save({ ...createSampleReport(database, 6), flightId: flight.id, flightSnapshots: [flight] });
+}

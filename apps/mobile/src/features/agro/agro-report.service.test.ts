@@ -9,6 +9,7 @@ import { agroDraftsValue } from './agro-draft.schema';
 import { agroReportCollection } from './agro-report.schema';
 import {
   detachFlightFromReports,
+  linkFlightToReport,
   readJobFlights,
   saveDraft,
   saveReport,
@@ -66,6 +67,43 @@ describe('readJobFlights', () => {
 
     expect(readJobFlights(database, report.flightSnapshots)[0].placeName).toBe('Corrected');
   });
+
+  it('keeps the recorded serial number if the drone is unreadable', () => {
+    const { storage } = createDatabaseWithDraft();
+    storage.records.set(`drones/${AGRO_DRONE.id}`, '{');
+
+    const [flight] = readJobFlights(createTestDatabase({ storage }), report.flightSnapshots);
+
+    expect(flight.droneSerialNumber).toBe('TESTSERIAL000025');
+  });
+});
+
+describe('linkFlightToReport', () => {
+  const secondFlight = { ...report.flightSnapshots[0], id: 'second' };
+
+  it('links the flight once if it is called twice', () => {
+    const { database } = createDatabaseWithDraft();
+    saveReport(database, report);
+
+    linkFlightToReport(database, report.id, secondFlight);
+    linkFlightToReport(database, report.id, secondFlight);
+
+    expect(database.getCollection(agroReportCollection).get(report.id)).toMatchObject({
+      additionalFlightIds: ['second'],
+      flightSnapshots: [{ id: 'agro-flight' }, { id: 'second' }],
+    });
+  });
+
+  it('adds the flight to an unsaved edit of the report', () => {
+    const { database } = createDatabaseWithDraft();
+    database.getCollection(agroReportCollection).save(report);
+
+    linkFlightToReport(database, report.id, secondFlight);
+
+    expect(database.getValue(agroDraftsValue).get()[0].flightSnapshots).toContainEqual(
+      secondFlight,
+    );
+  });
 });
 
 describe('detachFlightFromReports', () => {
@@ -87,6 +125,15 @@ describe('detachFlightFromReports', () => {
         droneSerialNumber: 'TESTSERIAL000025',
       },
     ]);
+  });
+
+  it('does not rewrite a report that has the current flight details', () => {
+    const { database } = createDatabaseWithDraft();
+    const savedReport = database.getCollection(agroReportCollection).save(report);
+
+    detachFlightFromReports(database, 'agro-flight');
+
+    expect(database.getCollection(agroReportCollection).get(report.id)).toBe(savedReport);
   });
 
   it('does not rewrite the report of another flight', () => {

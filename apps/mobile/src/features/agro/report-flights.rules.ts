@@ -1,9 +1,11 @@
-import { DAY_MS, toIsoInstant } from '@hoverbook/core/time';
+import { DAY_MS, HOUR_MS, toIsoInstant } from '@hoverbook/core/time';
 import type { Drone } from '../drones/drone.schema';
 import type { Flight } from '../flights/flight.schema';
 import type { AgroReport, FlightSnapshot } from './agro-report.schema';
 
 export const LINKABLE_FLIGHT_DAY_COUNT = 7;
+/** Covers a refill, and a pause for the midday heat. */
+const MAX_JOB_PAUSE_MS = 12 * HOUR_MS;
 
 /** The flights of one job, oldest first. */
 export type JobFlights = readonly [FlightSnapshot, ...FlightSnapshot[]];
@@ -53,4 +55,20 @@ export function listLinkableFlights(
       startAt >= earliestStartAt &&
       startAt <= latestStartAt,
   );
+}
+
+/** Returns the report whose job is nearest in time to `startAt`, within one working day. */
+export function findNearestReport(
+  reports: readonly AgroReport[],
+  startAt: string,
+): AgroReport | undefined {
+  const candidates = reports.flatMap((report) =>
+    report.flightSnapshots.map((snapshot) => ({
+      report,
+      pauseMs: Math.abs(Date.parse(snapshot.startAt) - Date.parse(startAt)),
+    })),
+  );
+  return candidates
+    .filter(({ pauseMs }) => pauseMs <= MAX_JOB_PAUSE_MS)
+    .sort((first, second) => first.pauseMs - second.pauseMs)[0]?.report;
 }

@@ -13,6 +13,7 @@ import { ConditionFields } from './ConditionFields';
 import { LegalRecordFields } from './LegalRecordFields';
 import { LinkedFlightsField } from './LinkedFlightsField';
 import { RunningTotal } from './RunningTotal';
+import { SameJobPrompt } from './SameJobPrompt';
 import { TreatmentFields } from './TreatmentFields';
 
 interface FormOptions {
@@ -24,7 +25,8 @@ function DraftForm({
   openedDraft,
   title,
   onSaved,
-}: FormOptions & { openedDraft: OpenedDraft }): ReactNode {
+  isNew,
+}: FormOptions & { openedDraft: OpenedDraft; isNew: boolean }): ReactNode {
   const t = useStrings(agroFormStrings);
   const model = useAgroForm(openedDraft.draft, onSaved);
   const { form, parser } = model;
@@ -49,6 +51,7 @@ function DraftForm({
           action={{ label: t('discardDraft'), onPress: () => void model.abandonDraft() }}
         />
       )}
+      {isNew && <SameJobPrompt draft={openedDraft.draft} />}
       <TreatmentFields
         form={form}
         history={model.history}
@@ -74,5 +77,6 @@ export function AgroReportForm({
   const { createId } = useDependencies();
   const [openedDraft] = useState(() => openDraft({ database, formatter, createId }, target));
   if (!openedDraft) return <MissingRecordScreen title={options.title} />;
-  return <DraftForm openedDraft={openedDraft} {...options} />;
+  const isNew = target.reportId === undefined && !openedDraft.isRestored;
+  return <DraftForm openedDraft={openedDraft} isNew={isNew} {...options} />;
 }
