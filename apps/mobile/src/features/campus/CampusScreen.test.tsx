@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { loadCampusSample, loadLastQuestionSample } from '../../../dev/sample-data/campus.sample';
 import { submitSignInForm } from '../../../test/campus-actions';
 import { renderApp } from '../../../test/renderApp';
@@ -163,6 +163,17 @@ describe('an interactive video', () => {
     expect(app.getRouteName()).toBe('VideoFullScreen');
     expect(screen.getByText(/Friction with the ground/)).toBeOnTheScreen();
   });
+
+  it.each(['slidingComplete', 'valueChange'])(
+    'stops a seek by %s at the unanswered question',
+    async (eventName) => {
+      await renderSignedIn(route);
+
+      fireEvent(await screen.findByLabelText('Video position'), eventName, 25);
+
+      expect(await screen.findByText('Question 1 of 3')).toBeOnTheScreen();
+    },
+  );
 
   it('resumes after a restart', async () => {
     const app = await renderSignedIn(route);

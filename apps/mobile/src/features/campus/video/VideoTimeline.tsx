@@ -27,6 +27,11 @@ export function VideoTimeline({ attempt }: { attempt: VideoAttempt }): ReactNode
     setDragCount(dragCount + 1);
   }
 
+  /** A screen reader adjusts the value without a drag. */
+  function handleValueChange(targetS: number): void {
+    if (dragStartS === null) attempt.seekTo(targetS);
+  }
+
   function getMarkerColor(question: VideoQuestion): string {
     const optionIds = optionIdsByQuestionId[question.id];
     if (!optionIds) return colors.warning.solid;
@@ -45,6 +50,7 @@ export function VideoTimeline({ attempt }: { attempt: VideoAttempt }): ReactNode
         maximumValue={durationS ?? 1}
         value={dragStartS ?? positionS}
         onSlidingStart={() => setDragStartS(positionS)}
+        onValueChange={handleValueChange}
         onSlidingComplete={finishDrag}
         tapToSeek
         minimumTrackTintColor={colors.textPrimary}
