@@ -2,6 +2,7 @@ import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { HOUR_MS } from '@hoverbook/core/time';
+import { ZONE_TYPES } from '@hoverbook/core/zone-type';
 import { addSampleZones } from '../../apps/mobile/dev/sample-zones';
 import { checkZones } from '../../apps/mobile/src/features/zones/zone-check.service';
 import { loadZoneIndex } from '../../apps/mobile/src/features/zones/zones.repository';
@@ -12,6 +13,7 @@ import {
   buildEd318Feature,
   buildEnaireFeature,
   createPolygon,
+  createTexts,
   encodeFeatures,
   getZoneSource,
 } from './test/published-files';
@@ -156,7 +158,7 @@ describe('a build after sources were added', () => {
     filePath: 'se/zones.json',
     countryCode: 'SE',
     bounds: { west: 10, south: 54, east: 25, north: 70 },
-    categories: { kindByCategory: { 'Civil Aerodrome': 'aerodrome' } },
+    categories: { kindByCategory: Object.fromEntries(ZONE_TYPES.map((type) => [type, type])) },
   };
   let options;
 
@@ -171,9 +173,14 @@ describe('a build after sources were added', () => {
           geometry: createPolygon(createSquare(-3.6, 40.4, 0.2)),
         }),
       ]),
-      [swedishSource.filePath]: encodeFeatures([
-        buildEd318Feature({ geometry: createPolygon(createSquare(15, 62, 0.1)) }),
-      ]),
+      [swedishSource.filePath]: encodeFeatures(
+        ZONE_TYPES.map((type) =>
+          buildEd318Feature({
+            zone: { otherReasonInfo: createTexts(type) },
+            geometry: createPolygon(createSquare(15, 62, 0.1)),
+          }),
+        ),
+      ),
       'laws/eu/32023R0564.md': ACT_MARKDOWN,
     };
     for (const [filePath, content] of Object.entries(contentByFilePath)) {

@@ -63,6 +63,12 @@ describeWithCorpus('the published data', () => {
     expect(failures).toEqual([]);
   });
 
+  it.each(['ES', 'PT'])('covers all six zone types in %s', (countryCode) => {
+    const { coverageByCountry } = contentByFileName['zone-index.bin'];
+
+    expect(coverageByCountry[countryCode].boundaryTypes).toHaveLength(6);
+  });
+
   it('matches every probe', async () => {
     const assets = {
       readText: async (name) => JSON.stringify(contentByFileName[path.basename(name)]),

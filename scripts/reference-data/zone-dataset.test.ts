@@ -247,3 +247,9 @@ describe('an unusable source', () => {
     expect(() => parseFeatures('enaire', [])).toThrow('the file has no zones');
   });
 });
+
+it('does not cover a type of which the file has no zone', () => {
+  const features = [buildEnaireFeature({ zone: { extendedProperties: 'CTR' } })];
+
+  expect(parseFeatures('enaire', features).source.boundaryTypes).toEqual(['controlled']);
+});

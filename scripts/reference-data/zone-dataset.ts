@@ -17,7 +17,7 @@ import type { CategoryMapping, ZoneSource } from './source';
 import { selectZoneRule } from './zone-rules';
 
 export interface ZoneDataset {
-  /** The manifest entry, with the data date that the file states. */
+  /** The manifest entry, with the file's data date and only the `boundaryTypes` that it has. */
   source: ZoneSource;
   zones: AreaZone[];
 }
@@ -95,5 +95,8 @@ export function parseZoneDataset(bytes: Uint8Array, source: ZoneSource): ZoneDat
     );
   if (zones.length === 0) throw new Error('the file has no zones');
   const dataDate = z.iso.date().catch(source.dataDate).parse(datasets[0]?.dataDate);
-  return { source: { ...source, dataDate }, zones };
+  const boundaryTypes = source.boundaryTypes.filter((type) =>
+    zones.some((zone) => zone.type === type),
+  );
+  return { source: { ...source, dataDate, boundaryTypes }, zones };
 }
