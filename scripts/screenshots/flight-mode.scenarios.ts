@@ -48,6 +48,12 @@ export const scenarios: Scenario[] = [
     modes: { network: 'offline' },
     steps: swipeToStart,
   },
+  { name: 'unconfirmed-site', route, sampleData: ['default', 'loadUnconfirmedSiteSample'] },
+  {
+    name: 'clock-set-back',
+    route: closingRoute,
+    sampleData: ['default', 'loadClockSetBackSample'],
+  },
   { name: 'landed', route, sampleData: ['default', 'loadOvernightFlightSample'] },
   { name: 'closing', route: closingRoute, sampleData: ['default', 'loadLandedFlightSample'] },
   {

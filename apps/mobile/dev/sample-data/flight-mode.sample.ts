@@ -35,6 +35,16 @@ export function loadLandedFlightSample(context: SampleContext): void {
   endFlight(context.database, OPEN_FLIGHT_ID, context.nowMs);
 }
 
+export function loadUnconfirmedSiteSample(context: SampleContext): void {
+  const { startAt } = saveRunningFlight(context, 12 * MINUTE_MS);
+  context.database.getValue(unconfirmedSiteStartAtValue).set(startAt);
+}
+
+export function loadClockSetBackSample(context: SampleContext): void {
+  saveRunningFlight(context, -HOUR_MS);
+  endFlight(context.database, OPEN_FLIGHT_ID, context.nowMs);
+}
+
 export function loadLandedAgroFlightSample(context: SampleContext): void {
   loadLandedFlightSample(context);
   context.database

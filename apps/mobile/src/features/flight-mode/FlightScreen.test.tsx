@@ -64,6 +64,14 @@ describe('starting', () => {
     ]);
   });
 
+  it('warns in flight that the data is for a fallback location', async () => {
+    const app = await renderBriefing({ modes: { gps: 'denied' } });
+
+    await app.swipe('start-flight');
+
+    expect(screen.getByText(/Traffic, weather and zones are for Madrid/)).toBeOnTheScreen();
+  });
+
   it('asks once about No-go and an incomplete checklist, and records both', async () => {
     const forecastSource = buildForecastSource({ 9: { windKmh: 40 } });
     const app = await renderBriefing({
@@ -187,6 +195,18 @@ describe('closing', () => {
   it('saves a corrected landing time', async () => {
     const app = await renderBriefing();
     await performFlight(app, 5 * HOUR_MS);
+    app.device.pickedWallClockMs = Date.parse('2027-02-16T10:11:00Z');
+
+    await pressButton(/^Landing, time/);
+    await pressButton(/^done$/i);
+    await pressButton('Save flight');
+
+    expect(readFlights(app)).toMatchObject([{ status: 'completed', durationMin: 30 }]);
+  });
+
+  it('saves the entered landing time after the clock was set back', async () => {
+    const app = await renderBriefing();
+    await performFlight(app, -HOUR_MS);
     app.device.pickedWallClockMs = Date.parse('2027-02-16T10:11:00Z');
 
     await pressButton(/^Landing, time/);

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@hoverbook/core/time';
 import { z } from 'zod';
 import { createFieldSchemas } from '../../i18n/field.schema';
 import type { Formatter } from '../../i18n/formatter';
@@ -22,8 +23,18 @@ export function hasLanded(flight: Flight): flight is LandedFlight {
   return flight.endAt !== null;
 }
 
-export function needsLandingConfirmation({ startAt, endAt }: LandedFlight): boolean {
-  return calculateDurationMin(startAt, endAt) > MAX_UNCONFIRMED_DURATION_MIN;
+/** `endFlight` sets `endAt` to `startAt` if the clock reads an earlier time. */
+export function wasClockSetBack({ startAt, endAt }: LandedFlight): boolean {
+  return endAt === startAt;
+}
+
+export function needsLandingConfirmation(flight: LandedFlight): boolean {
+  const durationMin = calculateDurationMin(flight.startAt, flight.endAt);
+  return durationMin > MAX_UNCONFIRMED_DURATION_MIN || wasClockSetBack(flight);
+}
+
+export function getLatestLandingMs(flight: LandedFlight): number {
+  return Date.parse(flight.endAt) + (wasClockSetBack(flight) ? DAY_MS : 0);
 }
 
 export function createClosingValues(flight: LandedFlight): ClosingValues {
@@ -45,11 +56,14 @@ export function createClosingFormSchema(
   const tFlight = createTranslator(flightStrings, formatter.language);
   const { requiredText, optionalText } = createFieldSchemas(formatter);
   const endTime = formatter.formatDateTime(flight.endAt, flight.timeZone);
+  const lateLandingMessage = wasClockSetBack(flight)
+    ? t('landingTooLate')
+    : t('landingAfterEnd', { time: endTime });
   return closingValuesSchema.extend({
     endMs: z
       .number()
       .min(Date.parse(flight.startAt), tFlight('landingBeforeTakeOff'))
-      .max(Date.parse(flight.endAt), t('landingAfterEnd', { time: endTime })),
+      .max(getLatestLandingMs(flight), lateLandingMessage),
     isLandingConfirmed: z.boolean().refine(Boolean, t('landingUnconfirmed')),
     placeName: requiredText(MAX_PLACE_NAME_LENGTH),
     remarks: optionalText(MAX_REMARKS_LENGTH),

@@ -1,10 +1,9 @@
-import { calculateDistanceM } from '@hoverbook/core/geodesy';
 import { HOUR_MS, MINUTE_MS } from '@hoverbook/core/time';
 import type { Flight } from '../flights/flight.schema';
+import { selectSnapshotsForSite } from '../flights/snapshot.rules';
 import type { BriefingWarning, WeatherSnapshot } from '../flights/snapshot.schema';
 import type { NamedLocation } from '../locations/location.schema';
 import { findTimeZone } from '../locations/time-zone.rules';
-import { FORECAST_RADIUS_M } from '../weather/forecast.rules';
 import type { Forecast } from '../weather/forecast.schema';
 import { createWeatherSnapshot } from '../weather/weather-snapshot.rules';
 import type { AssessmentSelection } from './flight-mode.schema';
@@ -13,8 +12,6 @@ import type { AssessmentSelection } from './flight-mode.schema';
 const MAX_START_DATA_DELAY_MS = 5 * MINUTE_MS;
 /** Covers the flights of one working day, and not those of the next job. */
 const ASSESSMENT_SELECTION_DURATION_MS = 12 * HOUR_MS;
-/** About the error of a GPS fix. */
-const ZONE_SNAPSHOT_RADIUS_M = 25;
 
 type SiteChanges = Pick<
   Flight,
@@ -61,15 +58,11 @@ export function createLateWeatherSnapshot(
 
 /** Moves `flight` to `site`, and drops each snapshot that describes a different location. */
 export function createSiteChanges(flight: Flight, site: NamedLocation): SiteChanges {
-  const { lat, lon } = flight;
-  const distanceM =
-    lat === null || lon === null ? Infinity : calculateDistanceM({ lat, lon }, site);
   return {
     lat: site.lat,
     lon: site.lon,
     placeName: site.name,
     timeZone: findTimeZone(site),
-    weatherSnapshot: distanceM <= FORECAST_RADIUS_M ? flight.weatherSnapshot : null,
-    zoneSnapshot: distanceM <= ZONE_SNAPSHOT_RADIUS_M ? flight.zoneSnapshot : null,
+    ...selectSnapshotsForSite(flight, site),
   };
 }

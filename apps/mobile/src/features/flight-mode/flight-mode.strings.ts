@@ -28,6 +28,8 @@ export const flightModeStrings = defineStrings('flightMode', {
     landed: 'Landed',
     flightTime: 'Flight time: {{time}}',
     since: 'since {{time}}',
+    siteUnconfirmed:
+      'No GPS position at take-off. Traffic, weather and zones are for {{name}}, which may not be where you are.',
     startWeather: 'Weather at start',
     startWeatherMissing: 'No forecast was available at take-off.',
     finishLogging: 'Finish logging this flight',
@@ -64,6 +66,8 @@ export const flightModeStrings = defineStrings('flightMode', {
     landed: 'En tierra',
     flightTime: 'Tiempo de vuelo: {{time}}',
     since: 'desde las {{time}}',
+    siteUnconfirmed:
+      'No había posición GPS al despegar. El tráfico, el tiempo y las zonas son de {{name}}, y puede que no estés allí.',
     startWeather: 'Tiempo al despegar',
     startWeatherMissing: 'No había previsión disponible al despegar.',
     finishLogging: 'Completar el registro',

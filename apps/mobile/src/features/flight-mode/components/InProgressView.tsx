@@ -1,4 +1,4 @@
-import { Badge, Button, ListCard, SwipeToConfirm } from '@hoverbook/ui';
+import { Badge, Button, Callout, ListCard, SwipeToConfirm } from '@hoverbook/ui';
 import { type ReactNode, useMemo } from 'react';
 import { TabScreen } from '../../../components/TabScreen';
 import { useSaveAction } from '../../../components/useSaveAction';
@@ -6,7 +6,7 @@ import { useStrings } from '../../../i18n/useLocale';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useDependencies } from '../../../platform/useDependencies';
 import { useScreenAwake } from '../../../platform/useScreenAwake';
-import { useDatabase, useRecord } from '../../../storage/useDatabase';
+import { useDatabase, useRecord, useStoredValue } from '../../../storage/useDatabase';
 import { droneCollection } from '../../drones/drone.schema';
 import type { Flight } from '../../flights/flight.schema';
 import { flightStrings } from '../../flights/flights.strings';
@@ -16,6 +16,7 @@ import { useOutlook } from '../../weather/useOutlook';
 import { WeatherCredit } from '../../weather/WeatherCredit';
 import { WeatherRow } from '../../weather/WeatherRow';
 import { useZoneCheck } from '../../zones/useZoneCheck';
+import { unconfirmedSiteStartAtValue } from '../flight-mode.schema';
 import { endFlight } from '../flight-mode.service';
 import { flightModeStrings } from '../flight-mode.strings';
 import { useLateStartData } from '../useLateStartData';
@@ -38,6 +39,7 @@ export function InProgressView({ flight }: { flight: Flight }): ReactNode {
   const { heightM } = useFlightHeight();
   const weather = useOutlook(site, drone, heightM);
   const zoneCheck = useZoneCheck(site);
+  const [unconfirmedSiteStartAt] = useStoredValue(unconfirmedSiteStartAtValue);
   const isAirborne = flight.endAt === null;
 
   useLateStartData(flight, {
@@ -83,6 +85,12 @@ export function InProgressView({ flight }: { flight: Flight }): ReactNode {
       }
     >
       <FlightTimer flight={flight} droneName={drone?.name ?? tFlight('unknownDrone')} />
+      {isAirborne && unconfirmedSiteStartAt === flight.startAt && (
+        <Callout
+          icon="map-marker-question"
+          message={t('siteUnconfirmed', { name: flight.placeName })}
+        />
+      )}
       {isAirborne && site && (
         <ListCard>
           <TrafficRow site={site} siteName={flight.placeName} />

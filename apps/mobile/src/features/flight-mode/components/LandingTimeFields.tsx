@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { DateTimeField } from '../../../components/DateTimeField';
 import { useStrings } from '../../../i18n/useLocale';
 import { flightStrings } from '../../flights/flights.strings';
-import type { LandedFlight } from '../closing-form.rules';
+import { getLatestLandingMs, type LandedFlight, wasClockSetBack } from '../closing-form.rules';
 import { closingStrings } from '../closing.strings';
 import type { ClosingForm } from '../useClosingForm';
 
@@ -19,6 +19,7 @@ export function LandingTimeFields({
   const tFlight = useStrings(flightStrings);
   const landing = useController({ control: form.control, name: 'endMs' });
   const confirmation = useController({ control: form.control, name: 'isLandingConfirmed' });
+  const reason = wasClockSetBack(flight) ? 'clockChange' : 'longFlight';
 
   function changeLandingTime(endMs: number): void {
     landing.field.onChange(endMs);
@@ -30,8 +31,8 @@ export function LandingTimeFields({
     <>
       <Callout
         icon="clock-alert-outline"
-        title={t('longFlightTitle')}
-        message={t('longFlightMessage')}
+        title={t(`${reason}Title`)}
+        message={t(`${reason}Message`)}
       />
       <DateTimeField
         label={tFlight('landing')}
@@ -40,7 +41,7 @@ export function LandingTimeFields({
         onChange={changeLandingTime}
         timeZone={flight.timeZone}
         minMs={Date.parse(flight.startAt)}
-        maxMs={Date.parse(flight.endAt)}
+        maxMs={getLatestLandingMs(flight)}
         error={landing.fieldState.error?.message}
       />
       <ListCard>
