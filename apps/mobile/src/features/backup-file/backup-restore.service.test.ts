@@ -1,12 +1,7 @@
 import * as fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { createMemoryReadHandle } from '../../../dev/memory-file-handles';
-import {
-  buildFlight,
-  buildFlightPhoto,
-  buildRunningFlight,
-  TEST_NOW,
-} from '../../../test/builders';
+import { buildFlight, buildRunningFlight } from '../../../test/builders';
 import { TestDevice } from '../../../test/test-device';
 import { readWholeLogbook, seedWholeLogbook } from '../../../test/whole-logbook';
 import { DEFAULT_SETTINGS, settingsValue } from '../settings/settings.schema';
