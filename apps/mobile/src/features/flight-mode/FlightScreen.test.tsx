@@ -69,7 +69,7 @@ describe('starting', () => {
 
     await app.swipe('start-flight');
 
-    expect(screen.getByText(/Traffic, weather and zones are for Madrid/)).toBeOnTheScreen();
+    expect(screen.getByText(/Traffic, weather and zones are for “Madrid”/)).toBeOnTheScreen();
   });
 
   it('asks once about No-go and an incomplete checklist, and records both', async () => {

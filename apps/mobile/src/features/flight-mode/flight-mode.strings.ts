@@ -29,7 +29,7 @@ export const flightModeStrings = defineStrings('flightMode', {
     flightTime: 'Flight time: {{time}}',
     since: 'since {{time}}',
     siteUnconfirmed:
-      'No GPS position at take-off. Traffic, weather and zones are for {{name}}, which may not be where you are.',
+      'No GPS position at take-off. Traffic, weather and zones are for “{{name}}”, which may not be where you are.',
     startWeather: 'Weather at start',
     startWeatherMissing: 'No forecast was available at take-off.',
     finishLogging: 'Finish logging this flight',
@@ -67,7 +67,7 @@ export const flightModeStrings = defineStrings('flightMode', {
     flightTime: 'Tiempo de vuelo: {{time}}',
     since: 'desde las {{time}}',
     siteUnconfirmed:
-      'No había posición GPS al despegar. El tráfico, el tiempo y las zonas son de {{name}}, y puede que no estés allí.',
+      'No había posición GPS al despegar. El tráfico, el tiempo y las zonas son de «{{name}}», y puede que no estés allí.',
     startWeather: 'Tiempo al despegar',
     startWeatherMissing: 'No había previsión disponible al despegar.',
     finishLogging: 'Completar el registro',
