@@ -1,7 +1,7 @@
 import { useConfirm } from '@hoverbook/ui';
 import { useState } from 'react';
+import { useConfirmDeletion } from '../../components/useConfirmDeletion';
 import { useSaveAction } from '../../components/useSaveAction';
-import { commonStrings } from '../../i18n/common.strings';
 import { useStrings } from '../../i18n/useLocale';
 import { useDependencies } from '../../platform/useDependencies';
 import { useDatabase } from '../../storage/useDatabase';
@@ -14,16 +14,16 @@ interface BackupActions {
   runningAction: 'turnOn' | 'delete' | null;
   confirmTurnOn: () => void;
   turnOff: () => void;
-  confirmDeletion: () => void;
+  requestDeletion: () => void;
 }
 
 export function useBackupActions({ userId, displayName }: Session): BackupActions {
   const t = useStrings(cloudBackupStrings);
-  const tCommon = useStrings(commonStrings);
   const database = useDatabase();
   const dependencies = useDependencies();
   const flights = useCompletedFlights();
   const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const save = useSaveAction();
   const [runningAction, setRunningAction] = useState<BackupActions['runningAction']>(null);
 
@@ -41,14 +41,8 @@ export function useBackupActions({ userId, displayName }: Session): BackupAction
     setRunningAction(null);
   }
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('deleteTitle'),
-      message: t('deleteMessage'),
-      confirmLabel: tCommon('delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  async function requestDeletion(): Promise<void> {
+    if (!(await confirmDeletion({ title: t('deleteTitle'), message: t('deleteMessage') }))) return;
     setRunningAction('delete');
     await save(() => deleteCloudBackup(database, dependencies, userId), {
       successMessage: t('deleted'),
@@ -61,6 +55,6 @@ export function useBackupActions({ userId, displayName }: Session): BackupAction
     runningAction,
     confirmTurnOn,
     turnOff: () => save(() => turnBackupOff(database)),
-    confirmDeletion,
+    requestDeletion,
   };
 }

@@ -1,8 +1,8 @@
-import { Button, Callout, ListCard, ListRow, Stack, Text, useConfirm } from '@hoverbook/ui';
+import { Button, Callout, ListCard, ListRow, Stack, Text } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
+import { useConfirmDeletion } from '../../components/useConfirmDeletion';
 import { useSaveAction } from '../../components/useSaveAction';
-import { commonStrings } from '../../i18n/common.strings';
 import { useFormatter, useStrings } from '../../i18n/useLocale';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecords } from '../../storage/useDatabase';
@@ -14,23 +14,16 @@ import { useDeleteLocalData } from './useDeleteLocalData';
 
 export function DeleteLocalDataScreen({ navigation }: ScreenProps<'DeleteLocalData'>): ReactNode {
   const t = useStrings(moreStrings);
-  const tCommon = useStrings(commonStrings);
   const { formatNumber } = useFormatter();
   const flights = useRecords(flightCollection);
   const drones = useRecords(droneCollection);
   const photos = useRecords(flightPhotoCollection);
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const save = useSaveAction();
   const deleteLocalData = useDeleteLocalData();
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('deleteTitle'),
-      message: t('deleteMessage'),
-      confirmLabel: tCommon('delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  async function requestDeletion(): Promise<void> {
+    if (!(await confirmDeletion({ title: t('deleteTitle'), message: t('deleteMessage') }))) return;
     const isDeleted = await save(deleteLocalData, {
       successMessage: t('deleted'),
       failureMessage: t('deleteFailed'),
@@ -45,7 +38,7 @@ export function DeleteLocalDataScreen({ navigation }: ScreenProps<'DeleteLocalDa
       footer={
         <>
           <Button label={t('backUpFirst')} onPress={() => navigation.navigate('BackupFile')} />
-          <Button label={t('deleteEverything')} variant="dangerTint" onPress={confirmDeletion} />
+          <Button label={t('deleteEverything')} variant="dangerTint" onPress={requestDeletion} />
         </>
       }
     >

@@ -1,7 +1,8 @@
 import { toLocalDate } from '@hoverbook/core/time';
-import { Button, Callout, IconButton, ListCard, SectionHeader, useConfirm } from '@hoverbook/ui';
+import { Button, Callout, IconButton, ListCard, SectionHeader } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '../../../components/Screen';
+import { useConfirmDeletion } from '../../../components/useConfirmDeletion';
 import { useSaveAction } from '../../../components/useSaveAction';
 import { ExportButtons } from '../../../export/ExportButtons';
 import { PilotDetailsCard } from '../../../export/PilotDetailsCard';
@@ -25,7 +26,7 @@ export function AgroReportDetail({ report }: { report: AgroReport }): ReactNode 
   const formatter = useFormatter();
   const navigation = useAppNavigation();
   const database = useDatabase();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const save = useSaveAction();
   const flights = useJobFlights(report.flightSnapshots);
   const hasDraft = useHasDraft(report.id);
@@ -33,17 +34,11 @@ export function AgroReportDetail({ report }: { report: AgroReport }): ReactNode 
   const localDate = toLocalDate(flights[0].startAt, flights[0].timeZone);
   const openForm = (): void => navigation.navigate('AgroReportForm', { reportId: report.id });
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('deleteTitle'),
-      message: t('deleteMessage'),
-      confirmLabel: tCommon('delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  async function requestDeletion(): Promise<void> {
+    if (!(await confirmDeletion({ title: t('deleteTitle'), message: t('deleteMessage') }))) return;
     const successMessage = t('deleted');
-    if (await save(() => deleteReport(database, report.id), { successMessage }))
-      navigation.goBack();
+    const isDeleted = await save(() => deleteReport(database, report.id), { successMessage });
+    if (isDeleted) navigation.goBack();
   }
 
   return (
@@ -80,11 +75,7 @@ export function AgroReportDetail({ report }: { report: AgroReport }): ReactNode 
       </ListCard>
       <LegalRecordSection report={report} />
       <PilotDetailsCard pilot={pilot} />
-      <Button
-        variant="dangerTint"
-        label={t('deleteReport')}
-        onPress={() => void confirmDeletion()}
-      />
+      <Button variant="dangerTint" label={t('deleteReport')} onPress={requestDeletion} />
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ export function StudentBackupView({
 }: StudentBackupViewProps): ReactNode {
   const t = useStrings(cloudBackupStrings);
   const { mediaStore } = useDependencies();
-  const { runningAction, confirmTurnOn, turnOff, confirmDeletion } = useBackupActions(session);
+  const { runningAction, confirmTurnOn, turnOff, requestDeletion } = useBackupActions(session);
   const { status, isOn, requestSync } = overview;
   const isDeleting = runningAction === 'delete';
 
@@ -80,7 +80,7 @@ export function StudentBackupView({
           titleColor="danger"
           hasChevron={false}
           isDisabled={runningAction !== null || status === 'expired'}
-          onPress={confirmDeletion}
+          onPress={requestDeletion}
         />
       </ListCard>
     </Screen>
