@@ -2,7 +2,6 @@ import { defineStrings } from './strings';
 
 export const commonStrings = defineStrings('common', {
   en: {
-    add: 'Add',
     back: 'Back',
     cancel: 'Cancel',
     clear: 'Clear',
@@ -20,11 +19,9 @@ export const commonStrings = defineStrings('common', {
     remove: 'Remove',
     rename: 'Rename',
     save: 'Save',
-    search: 'Search',
     share: 'Share',
     toggleSign: 'Switch between plus and minus',
     tryAgain: 'Try again',
-    unknown: 'Unknown',
     today: 'Today',
     yesterday: 'Yesterday',
     tomorrow: 'Tomorrow',
@@ -44,7 +41,6 @@ export const commonStrings = defineStrings('common', {
       'Zone and regulation information is for guidance only and comes from public sources. It does not replace checking with the aviation authority or getting the permissions an operation needs. The pilot is always responsible for the flight.',
   },
   es: {
-    add: 'Añadir',
     back: 'Atrás',
     cancel: 'Cancelar',
     clear: 'Borrar',
@@ -62,11 +58,9 @@ export const commonStrings = defineStrings('common', {
     remove: 'Quitar',
     rename: 'Cambiar nombre',
     save: 'Guardar',
-    search: 'Buscar',
     share: 'Compartir',
     toggleSign: 'Cambiar entre más y menos',
     tryAgain: 'Reintentar',
-    unknown: 'Sin datos',
     today: 'Hoy',
     yesterday: 'Ayer',
     tomorrow: 'Mañana',

@@ -1,4 +1,14 @@
-import { Button, Callout, Card, EmptyState, IconButton, Row, Stack, Text } from '@hoverbook/ui';
+import {
+  Button,
+  Callout,
+  Card,
+  EmptyState,
+  IconButton,
+  Row,
+  SectionHeader,
+  Stack,
+  Text,
+} from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { Screen } from '../../components/Screen';
@@ -9,7 +19,7 @@ import { FlightAgroSection } from '../agro/FlightAgroSection';
 import { FlightChecklistsSection } from '../checklists/FlightChecklistsSection';
 import { useFlightPdf } from '../flight-documents/useFlightPdf';
 import { flightCollection } from '../flights/flight.schema';
-import { FlightPhotosField } from '../flights/FlightPhotosField';
+import { FlightPhotosSection } from '../flights/FlightPhotosSection';
 import { flightStrings } from '../flights/flights.strings';
 import { FlightLogsSection } from '../log-import/FlightLogsSection';
 import { useFlightLogs } from '../log-import/log-import.store';
@@ -91,19 +101,17 @@ export function FlightDetailScreen({ navigation, route }: ScreenProps<'FlightDet
       )}
       {hasLogs && <FlightLogsSection flightId={flightId} />}
       {flight.remarks !== '' && (
-        <Card gap="xs">
-          <Text variant="caption" color="tertiary">
-            {tFlight('remarks')}
-          </Text>
-          <Text selectable>{flight.remarks}</Text>
-        </Card>
+        <>
+          <SectionHeader title={tFlight('remarks')} size="small" />
+          <Card>
+            <Text selectable>{flight.remarks}</Text>
+          </Card>
+        </>
       )}
       <FlightAgroSection flightId={flightId} />
       <WeatherSnapshotCard flight={flight} />
       <ZoneSnapshotCard snapshot={flight.zoneSnapshot} />
-      <Card>
-        <FlightPhotosField flightId={flightId} />
-      </Card>
+      <FlightPhotosSection flightId={flightId} />
       {!hasLogs && <FlightLogsSection flightId={flightId} />}
       <FlightChecklistsSection flightId={flightId} />
       <FlightAssessmentSection flightId={flightId} />

@@ -37,7 +37,7 @@ type EditedFlightFields = Pick<
   CopiedField | 'lat' | 'lon' | 'startAt' | 'endAt' | 'durationMin'
 >;
 
-/** The location starts empty: where the phone is now says nothing about a past flight. */
+/** `location` starts empty, because the current position is unrelated to a past flight. */
 export function createPastFlightValues(
   droneId: string,
   timeZone: string,

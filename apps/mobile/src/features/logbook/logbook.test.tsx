@@ -192,13 +192,22 @@ describe('photos', () => {
     expect(app.dependencies.files.exists(photo.localUri)).toBe(true);
   });
 
-  it('offers only the library when the camera is denied', async () => {
+  it('offers the library as the only source when the camera is denied', async () => {
     await renderLogbook({ route: DETAIL_ROUTE, modes: { camera: 'denied' } });
 
     await pressButton('Add photo');
 
     expect(screen.getByRole('button', { name: 'Choose from library' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Take a photo' })).toBeNull();
+  });
+
+  it('opens the system settings when the camera is denied', async () => {
+    const app = await renderLogbook({ route: DETAIL_ROUTE, modes: { camera: 'denied' } });
+    await pressButton('Add photo');
+
+    await pressButton('Open settings');
+
+    expect(app.device.openedUrls).toEqual(['app-settings:']);
   });
 
   it('offers no eleventh photo', async () => {

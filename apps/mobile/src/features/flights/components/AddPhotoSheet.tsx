@@ -1,6 +1,7 @@
 import { ActionSheet, type SheetAction, showToast } from '@hoverbook/ui';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { commonStrings } from '../../../i18n/common.strings';
 import { useStrings } from '../../../i18n/useLocale';
 import { isPermissionRefused } from '../../../platform/permission-state';
 import { useDependencies } from '../../../platform/useDependencies';
@@ -23,7 +24,8 @@ export function AddPhotoSheet({
   onClose,
 }: AddPhotoSheetProps): ReactNode {
   const t = useStrings(photoStrings);
-  const { photoPicker } = useDependencies();
+  const tCommon = useStrings(commonStrings);
+  const { photoPicker, links } = useDependencies();
   const { data: permission = 'undetermined', refetch: refetchPermission } = useQuery({
     queryKey: ['cameraPermission'],
     queryFn: () => photoPicker.getCameraPermission(),
@@ -50,6 +52,11 @@ export function AddPhotoSheet({
     icon: 'image-multiple-outline',
     onPress: () => onSelectSource(() => photoPicker.pickPhotos(maxCount)),
   };
+  const settingsAction: SheetAction = {
+    label: tCommon('openSettings'),
+    icon: 'cog-outline',
+    onPress: () => links.openAppSettings(),
+  };
 
   return (
     <ActionSheet
@@ -57,7 +64,7 @@ export function AddPhotoSheet({
       onClose={onClose}
       title={t('addPhoto')}
       subtitle={isCameraRefused ? t('cameraDenied') : undefined}
-      actions={isCameraRefused ? [libraryAction] : [cameraAction, libraryAction]}
+      actions={isCameraRefused ? [libraryAction, settingsAction] : [cameraAction, libraryAction]}
     />
   );
 }
