@@ -21,7 +21,6 @@ export const campusSessionSchema = studentSchema.extend({
 });
 
 export type Credentials = z.infer<typeof credentialsSchema>;
-export type Student = z.infer<typeof studentSchema>;
 export type CampusSession = z.infer<typeof campusSessionSchema>;
 
 export interface AuthService {

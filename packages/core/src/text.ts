@@ -11,3 +11,8 @@ export function normalizeSearchText(text: string): string {
 export function splitSearchTerms(query: string): string[] {
   return normalizeSearchText(query).split(/\s+/).filter(Boolean);
 }
+
+/** Replaces each space with a no-break space, so that a short phrase wraps as a whole. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}

@@ -7,10 +7,6 @@ import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 /** The distance from the bottom of the screen to the top of the tab bar or a banner above it. */
 export const TabBarInsetContext = createContext(0);
 
-export function useTabBarInset(): number {
-  return use(TabBarInsetContext);
-}
-
 interface TabScreenProps extends ScreenBodyProps {
   title: string;
   /** Icon buttons, a chip or a badge beside the title. */
@@ -21,7 +17,7 @@ interface TabScreenProps extends ScreenBodyProps {
 export function TabScreen({ title, actions, ...bodyProps }: TabScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const tabBarInset = useTabBarInset();
+  const tabBarInset = use(TabBarInsetContext);
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <Row gap="md" style={styles.titleRow}>
@@ -33,6 +29,7 @@ export function TabScreen({ title, actions, ...bodyProps }: TabScreenProps): Rea
         </Row>
       </Row>
       <ScreenBody bottomInset={tabBarInset} {...bodyProps} />
+      <View style={[styles.bottomFade, { height: insets.bottom + spacing.lg }]} />
     </View>
   );
 }
@@ -41,4 +38,14 @@ const useStyles = defineStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   titleRow: { minHeight: 54, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
   actions: { flex: 1, minWidth: 96 },
+  // Fades out the content that scrolls below the floating tab bar.
+  bottomFade: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: colors.background,
+    boxShadow: `0 0 16px 16px ${colors.background}`,
+    pointerEvents: 'none',
+  },
 }));

@@ -98,7 +98,7 @@ describe('useDiscardGuard', () => {
     expect(screen.getByText('Records')).toBeOnTheScreen();
   });
 
-  it('leaves without a question through leaveScreen', async () => {
+  it('leaves without confirmation through leaveScreen', async () => {
     await pressButton('Save');
 
     expect(screen.getByText('Records')).toBeOnTheScreen();

@@ -19,7 +19,7 @@ describe.each([
   });
 
   it.each(['../mmkv/records', 'photos/../../a', '/a', 'file:///a', 'a\\b', '%2e%2e/a', ''])(
-    'refuses the path %j',
+    'rejects the path %j',
     async (path) => {
       await expect(files.write(path, 'text')).rejects.toThrow(RangeError);
     },

@@ -117,7 +117,7 @@ describe('the base map', () => {
 });
 
 describe('the camera', () => {
-  it('stays still when an equal camera is passed again', async () => {
+  it('does not move when an equal camera is passed again', async () => {
     const { updateMap } = await renderMap();
 
     await updateMap({ camera: { center: { ...CENTER }, zoom: 11 } });

@@ -2,12 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useCallback, useId } from 'react';
 
-/** The system can refuse the lock, as in a power-saving mode. No caller depends on it. */
-function ignoreRefusal(): void {}
+/** The system can deny the wake lock, as in a power-saving mode. No caller depends on it. */
+function ignoreRejection(): void {}
 
 function acquireWakeLock(tag: string): () => void {
-  activateKeepAwakeAsync(tag).catch(ignoreRefusal);
-  return () => void deactivateKeepAwake(tag).catch(ignoreRefusal);
+  activateKeepAwakeAsync(tag).catch(ignoreRejection);
+  return () => void deactivateKeepAwake(tag).catch(ignoreRejection);
 }
 
 /** Keeps the display on while the calling screen is focused and `isEnabled` is true. */

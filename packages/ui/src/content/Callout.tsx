@@ -5,7 +5,7 @@ import { Pressable } from '../primitives/Pressable';
 import { Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { useTheme } from '../theme/theme';
-import { MIN_TOUCH_TARGET, spacing, type Tone } from '../theme/tokens';
+import { MIN_TOUCH_TARGET, radius, spacing, type Tone } from '../theme/tokens';
 
 const ICON_BY_TONE: Record<Tone, IconName> = {
   neutral: 'information',
@@ -79,7 +79,12 @@ export function Callout({
 }
 
 const styles = StyleSheet.create({
-  callout: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md, borderRadius: 14 },
+  callout: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.field,
+  },
   action: {
     flexDirection: 'row',
     alignItems: 'center',

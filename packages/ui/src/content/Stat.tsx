@@ -5,7 +5,9 @@ import { Text } from '../primitives/Text';
 import type { ForegroundColor } from '../theme/foreground';
 import { spacing } from '../theme/tokens';
 
-const MAX_SINGLE_LINE_COUNT = 5;
+const MIN_JUSTIFIED_COUNT = 3;
+const MAX_JUSTIFIED_COUNT = 5;
+const MAX_COLUMN_COUNT = 4;
 
 interface StatProps {
   label: string;
@@ -34,20 +36,21 @@ export function Stat({ label, value, unit, color }: StatProps): ReactNode {
   );
 }
 
-/** Spreads `Stat`s across a card or, if there are many, aligns them in columns. */
+/** Spreads `Stat`s across a card or, if there are too few or too many, aligns them in columns. */
 export function StatRow({ children }: { children: ReactNode }): ReactNode {
   const stats = Children.toArray(children).filter(isValidElement);
-  if (stats.length <= MAX_SINGLE_LINE_COUNT) {
+  if (stats.length >= MIN_JUSTIFIED_COUNT && stats.length <= MAX_JUSTIFIED_COUNT) {
     return (
       <Row wrap align="flex-start" justify="space-between">
         {stats}
       </Row>
     );
   }
+  const columnCount = Math.min(stats.length, MAX_COLUMN_COUNT);
   return (
     <View style={styles.grid}>
       {stats.map((stat) => (
-        <View key={stat.key} style={styles.cell}>
+        <View key={stat.key} style={[styles.cell, { minWidth: `${100 / columnCount}%` }]}>
           {stat}
         </View>
       ))}
@@ -57,5 +60,5 @@ export function StatRow({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  cell: { minWidth: '25%', paddingRight: spacing.xs },
+  cell: { paddingRight: spacing.xs },
 });

@@ -1,20 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ListRow } from '../content/ListRow';
 import { playHaptic } from '../haptics';
 import { useUiLabels } from '../labels';
-import type { IconName } from '../primitives/Icon';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { IconButton } from './IconButton';
 
-/** In a narrower window, relative to the text size, the label needs the icon's space. */
-const MIN_WIDTH_FOR_ICON = 360;
-
 interface StepperProps {
   label: string;
-  description?: string;
-  icon?: IconName;
   value: number;
   onChange: (value: number) => void;
   min: number;
@@ -25,8 +19,6 @@ interface StepperProps {
 
 export function Stepper({
   label,
-  description,
-  icon,
   value,
   onChange,
   min,
@@ -35,7 +27,6 @@ export function Stepper({
   formatValue = String,
 }: StepperProps): ReactNode {
   const labels = useUiLabels();
-  const { width, fontScale } = useWindowDimensions();
 
   function changeValue(delta: number): void {
     playHaptic('selection');
@@ -45,8 +36,6 @@ export function Stepper({
   return (
     <ListRow
       title={label}
-      subtitle={description}
-      icon={width / fontScale >= MIN_WIDTH_FOR_ICON ? icon : undefined}
       trailing={
         <Row gap="xs">
           <IconButton

@@ -58,7 +58,7 @@ const useStyles = defineStyles(({ colors, scheme }) => ({
     flexDirection: 'row',
     height: TAB_BAR_HEIGHT,
     padding: 3,
-    // A shadow does not show on a dark ground.
+    // A shadow does not show on a dark background.
     borderWidth: 1,
     borderColor: scheme === 'dark' ? colors.divider : colors.surfaceElevated,
     borderRadius: radius.full,

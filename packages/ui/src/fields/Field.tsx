@@ -3,7 +3,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import { Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { defineStyles } from '../theme/theme';
-import { fontFamilies, spacing } from '../theme/tokens';
+import { fontFamilies, radius, spacing } from '../theme/tokens';
 
 export interface FieldProps {
   label: string;
@@ -59,7 +59,7 @@ export const useFieldStyles = defineStyles(({ colors }) => ({
     gap: spacing.sm,
     minHeight: 50,
     paddingHorizontal: spacing.md,
-    borderRadius: 14,
+    borderRadius: radius.field,
     borderWidth: 1.5,
     borderColor: colors.divider,
   },

@@ -6,8 +6,7 @@ import { playHaptic } from '../haptics';
 import { Icon } from '../primitives/Icon';
 import { Sheet, type SheetProps } from './Sheet';
 
-/** A single choice as divided rows, for a card or a sheet. */
-export function RadioList<Value extends OptionValue>({
+function RadioList<Value extends OptionValue>({
   label,
   options,
   value,

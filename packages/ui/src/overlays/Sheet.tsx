@@ -86,7 +86,10 @@ function SheetPanel({
   }
 
   const maxHeight = containerHeight - insets.top - spacing.xl - headerHeight - keyboardHeight;
-  const paddingBottom = keyboardHeight > 0 ? spacing.xs : Math.max(insets.bottom, spacing.md);
+  const bottomPadding = keyboardHeight > 0 ? spacing.xs : Math.max(insets.bottom, spacing.md);
+  // Without a footer, the padding scrolls with the content, which then reaches the screen edge.
+  const scrollPadding = body === 'scroll' && !footer ? bottomPadding : 0;
+  const paddingBottom = bottomPadding - scrollPadding;
   const content = <CanAutoFocusContext value={isOnScreen}>{children}</CanAutoFocusContext>;
   const header = (
     <View onLayout={measureHeader}>
@@ -127,7 +130,10 @@ function SheetPanel({
                 <ScrollView
                   alwaysBounceVertical={false}
                   keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={styles.scrollContent}
+                  contentContainerStyle={[
+                    styles.scrollContent,
+                    { paddingBottom: spacing.md + scrollPadding },
+                  ]}
                 >
                   {content}
                 </ScrollView>
@@ -150,7 +156,7 @@ const useStyles = defineStyles(({ colors }) => {
     backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
     keyboardBackground: { backgroundColor: colors.surfaceElevated },
     closeButton: { marginRight: -spacing.md, marginLeft: -spacing.xs },
-    scrollContent: { ...content, paddingBottom: spacing.md },
+    scrollContent: content,
     fixedContent: { ...content, flex: 1 },
     footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   };

@@ -15,7 +15,7 @@ import {
   useConfirm,
 } from '..';
 
-function Opener({ renderSheet }) {
+function SheetTrigger({ renderSheet }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -30,7 +30,7 @@ async function pressButton(name) {
 }
 
 async function openSheet(renderSheet) {
-  await renderUi(<Opener renderSheet={renderSheet} />);
+  await renderUi(<SheetTrigger renderSheet={renderSheet} />);
   await pressButton('Open');
 }
 

@@ -118,7 +118,15 @@ export const spacing = {
 } as const;
 export type Spacing = keyof typeof spacing;
 
-export const radius = { badge: 8, tile: 12, button: 16, card: 20, sheet: 24, full: 999 } as const;
+export const radius = {
+  badge: 8,
+  tile: 12,
+  field: 14,
+  button: 16,
+  card: 20,
+  sheet: 24,
+  full: 999,
+} as const;
 
 export const MIN_TOUCH_TARGET = 44;
 export const FLOATING_SHADOW = '0 4px 16px rgba(11, 13, 17, 0.14)';
