@@ -2,6 +2,16 @@ import { normalizeSearchText } from '@hoverbook/core/text';
 import { type Language, LANGUAGES } from '../../i18n/language';
 import type { GlossaryTerm } from './glossary-terms';
 
+/** A lower rank is a better match. */
+const RANK_BY_MATCH = {
+  exactTitle: 0,
+  exactName: 1,
+  titlePrefix: 2,
+  keywordPrefixes: 3,
+  keywordSubstring: 4,
+  fullText: 5,
+};
+
 /** Each text holds normalized words, with a space before every word. */
 interface SearchEntry {
   term: GlossaryTerm;
@@ -45,15 +55,17 @@ export function createGlossaryIndex(
     .sort((first, second) => (first.title < second.title ? -1 : 1));
 }
 
-/** Returns a lower rank for a better match, and `null` for none. */
+/** Returns `null` if `entry` does not match. */
 function rankEntry(entry: SearchEntry, phrase: string, wordPrefixes: string[]): number | null {
   if (!wordPrefixes.every((prefix) => entry.fullText.includes(prefix))) {
-    return entry.keywords.includes(phrase.trim()) ? 4 : null;
+    return entry.keywords.includes(phrase.trim()) ? RANK_BY_MATCH.keywordSubstring : null;
   }
-  if (entry.title === phrase) return 0;
-  if (entry.names.includes(phrase)) return 1;
-  if (entry.title.startsWith(phrase)) return 2;
-  return wordPrefixes.every((prefix) => entry.keywords.includes(prefix)) ? 3 : 5;
+  if (entry.title === phrase) return RANK_BY_MATCH.exactTitle;
+  if (entry.names.includes(phrase)) return RANK_BY_MATCH.exactName;
+  if (entry.title.startsWith(phrase)) return RANK_BY_MATCH.titlePrefix;
+  return wordPrefixes.every((prefix) => entry.keywords.includes(prefix))
+    ? RANK_BY_MATCH.keywordPrefixes
+    : RANK_BY_MATCH.fullText;
 }
 
 /** Returns matches in a term's name before matches in its citation or definition. */

@@ -35,7 +35,7 @@ function renderRoute(name) {
 }
 
 /** Moves the app's clock by `elapsedS` and the timers by one poll interval. */
-async function pollAfter(app, elapsedS) {
+async function advanceClockAndPoll(app, elapsedS) {
   await app.advanceClock(elapsedS * SECOND_MS);
   await act(async () => jest.advanceTimersByTime(5 * SECOND_MS));
 }
@@ -77,7 +77,7 @@ describe('map screen', () => {
     const app = await renderRoute('Traffic');
     fetchAircraft.mockResolvedValue([]);
 
-    await pollAfter(app, 61);
+    await advanceClockAndPoll(app, 61);
 
     expect(getAircraftIconProps().tintColor).toBe(COLORS_BY_SCHEME.light.neutral.solid);
   });
@@ -86,7 +86,7 @@ describe('map screen', () => {
     const app = await renderRoute('Traffic');
     fetchAircraft.mockRejectedValue(new Error('HTTP 503'));
 
-    await pollAfter(app, 75);
+    await advanceClockAndPoll(app, 75);
 
     expect(screen.getByLabelText(/^TEST1, .*75 s ago/)).toBeOnTheScreen();
   });
@@ -95,7 +95,7 @@ describe('map screen', () => {
     const app = await renderRoute('Traffic');
     fetchAircraft.mockRejectedValue(new Error('HTTP 503'));
 
-    await pollAfter(app, 121);
+    await advanceClockAndPoll(app, 121);
 
     expect(screen.getByText('Traffic unavailable')).toBeOnTheScreen();
     expect(screen.queryByText(/TEST1|None detected/)).toBeNull();
@@ -121,7 +121,7 @@ describe('polling', () => {
     await changeVisibility(app);
     fetchAircraft.mockClear();
 
-    await pollAfter(app, 5);
+    await advanceClockAndPoll(app, 5);
 
     expect(fetchAircraft).toHaveBeenCalledTimes(expectedCount);
   });
@@ -141,8 +141,8 @@ describe('flight in progress', () => {
     const app = await renderRoute('Flight');
     fetchAircraft.mockResolvedValue([LOW_AIRCRAFT, { ...LOW_AIRCRAFT, id: 'f00002' }]);
 
-    await pollAfter(app, 5);
-    await pollAfter(app, 5);
+    await advanceClockAndPoll(app, 5);
+    await advanceClockAndPoll(app, 5);
 
     expect(notificationAsync).toHaveBeenCalledTimes(2);
   });

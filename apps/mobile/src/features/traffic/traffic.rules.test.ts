@@ -1,7 +1,4 @@
-import { createFormatter } from '../../i18n/formatter';
-import { DEFAULT_SETTINGS } from '../settings/settings.schema';
 import { buildAircraft, SITE } from './__fixtures__/aircraft-builder';
-import { describeMotion } from './traffic.presenter';
 import { listContacts, mergeTracks } from './traffic.rules';
 
 function listTestContacts(aircraft, { elevationM = 0, nowMs = 0 } = {}) {
@@ -75,18 +72,5 @@ describe('listContacts', () => {
     [{ headingDeg: 180, speedKt: 0 }, false],
   ])('for %j north of the site gives isApproaching %s', (aircraft, expected) => {
     expect(listTestContacts([aircraft])[0].isApproaching).toBe(expected);
-  });
-});
-
-describe('describeMotion', () => {
-  it.each([
-    [{}, '7,400 ft · 230 kt'],
-    [{ altitudeFt: 0 }, '0 ft · 230 kt'],
-    [{ altitudeFt: null, isOnGround: true, speedKt: 0 }, 'On the ground · 0 kt'],
-    [{ altitudeFt: null, speedKt: null, positionAgeS: 75 }, 'Altitude unknown · 75 s ago'],
-  ])('describes %j', (aircraft, expectedText) => {
-    const [contact] = listTestContacts([aircraft]);
-
-    expect(describeMotion(contact, createFormatter('en', DEFAULT_SETTINGS))).toBe(expectedText);
   });
 });

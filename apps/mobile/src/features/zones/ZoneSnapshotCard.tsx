@@ -1,4 +1,4 @@
-import { Button, Card, List, Text } from '@hoverbook/ui';
+import { Button, Card, List, SectionHeader, Text } from '@hoverbook/ui';
 import { type ReactNode, useState } from 'react';
 import { useFormatter, useStrings } from '../../i18n/useLocale';
 import type { ZoneSnapshot } from '../flights/snapshot.schema';
@@ -19,35 +19,35 @@ export function ZoneSnapshotCard({ snapshot }: { snapshot: ZoneSnapshot | null }
     : restrictions.slice(0, COLLAPSED_ROW_COUNT);
 
   return (
-    <Card gap="sm">
-      <Text role="heading" variant="rowTitle">
-        {t('snapshotTitle')}
-      </Text>
-      {restrictions.length === 0 ? (
-        <Text color="secondary">{summarizeZones(snapshot, formatter).text}</Text>
-      ) : (
-        <List>
-          {visibleRestrictions.map((restriction, index) => (
-            <RestrictionRow
-              key={index}
-              restriction={restriction}
-              description={getZoneTypeLabel(restriction.type, formatter.language)}
-            />
-          ))}
-        </List>
-      )}
-      {visibleRestrictions.length < restrictions.length && (
-        <Button
-          variant="neutral"
-          label={t('showAll', { count: restrictions.length })}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
-      {snapshot && (
-        <Text variant="caption" color="tertiary">
-          {describeZoneCoverage(snapshot, formatter)}
-        </Text>
-      )}
-    </Card>
+    <>
+      <SectionHeader size="small" title={t('snapshotTitle')} />
+      <Card gap="sm">
+        {restrictions.length === 0 ? (
+          <Text color="secondary">{summarizeZones(snapshot, formatter).text}</Text>
+        ) : (
+          <List>
+            {visibleRestrictions.map((restriction, index) => (
+              <RestrictionRow
+                key={index}
+                restriction={restriction}
+                description={getZoneTypeLabel(restriction.type, formatter.language)}
+              />
+            ))}
+          </List>
+        )}
+        {visibleRestrictions.length < restrictions.length && (
+          <Button
+            variant="neutral"
+            label={t('showAll', { count: restrictions.length })}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+        {snapshot && (
+          <Text variant="caption" color="tertiary">
+            {describeZoneCoverage(snapshot, formatter)}
+          </Text>
+        )}
+      </Card>
+    </>
   );
 }

@@ -54,7 +54,7 @@ describe('the list', () => {
     expect(screen.getByText('CTR Test')).toBeOnTheScreen();
   });
 
-  it('names Madrid when location is denied', async () => {
+  it('falls back to Madrid when location permission is denied', async () => {
     await renderZones([], { modes: { gps: 'denied' } });
 
     expect(await screen.findByText('Madrid · 40.4168, −3.7038')).toBeOnTheScreen();
@@ -144,7 +144,7 @@ describe('the map', () => {
     expect(await screen.findByText('CTR Test')).toBeOnTheScreen();
   });
 
-  it('says that zones are left out of a very large view', async () => {
+  it('shows a zoom hint when the viewport is too large to draw', async () => {
     const app = await renderZones([CONTROL_ZONE]);
     const bounds = { southWest: { lat: 35, lon: -10 }, northEast: { lat: 45, lon: 4 } };
 

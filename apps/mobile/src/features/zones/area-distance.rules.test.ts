@@ -29,10 +29,10 @@ it('is inside where two polygons of an area overlap', () => {
 it('agrees with a spherical distance within 3 m', () => {
   const { geometry } = circle([10, 50], 3, { steps: 50 });
   const area = buildArea(geometry.coordinates);
-  const offset = fc.integer({ min: -500, max: 500 }).map((units) => units / 10_000);
+  const offsetArbitrary = fc.integer({ min: -500, max: 500 }).map((units) => units / 10_000);
 
   fc.assert(
-    fc.property(offset, offset, (latOffset, lonOffset) => {
+    fc.property(offsetArbitrary, offsetArbitrary, (latOffset, lonOffset) => {
       const point = { lat: 50 + latOffset, lon: 10 + lonOffset };
       const signedDistanceM = pointToPolygonDistance([point.lon, point.lat], geometry, {
         units: 'meters',

@@ -2,6 +2,7 @@ import type { Coordinates } from '@hoverbook/core/geodesy';
 import { useTheme } from '@hoverbook/ui';
 import { circle } from '@turf/circle';
 import { useMemo } from 'react';
+import { toPosition } from '../../platform/map-geometry';
 import type { MapLayer } from '../../platform/map-view';
 import type { Zone } from './zone';
 import { APPEARANCE_BY_LAYER } from './zone-appearance';
@@ -22,7 +23,7 @@ export function useZoneLayers(
     [zones],
   );
   const radiusData = useMemo(
-    () => circle([point.lon, point.lat], QUERY_RADIUS_M, { units: 'meters' }),
+    () => circle(toPosition(point), QUERY_RADIUS_M, { units: 'meters' }),
     [point],
   );
 

@@ -27,7 +27,7 @@ interface ZonesScreenModel {
   hiddenLayerIds: ZoneLayerId[];
   /** Increases each time the pilot chooses a point on this screen. */
   selectionCount: number;
-  /** Says why the map may show less than there is, or else how to use it. */
+  /** Explains why zones may be missing from the map, or else how to select a point. */
   hint: string | null;
   setHiddenLayerIds: (layerIds: ZoneLayerId[]) => void;
   setViewport: (viewport: MapViewport) => void;

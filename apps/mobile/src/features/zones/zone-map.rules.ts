@@ -1,9 +1,4 @@
-import {
-  calculateDistanceM,
-  type Coordinates,
-  EARTH_RADIUS_M,
-  RADIANS_PER_DEGREE,
-} from '@hoverbook/core/geodesy';
+import { calculateDistanceM, type Coordinates } from '@hoverbook/core/geodesy';
 import { ZONE_TYPES, type ZoneType } from '@hoverbook/core/zone-type';
 import type { Feature, FeatureCollection } from 'geojson';
 import type { MapBounds } from '../../platform/map-view';
@@ -24,19 +19,6 @@ const DEFAULT_DRAWN_RADIUS_M = 25_000;
 /** The drawn area grows to this grid, so that a small pan sends nothing to the map. */
 const GRID_STEP_DEG = 0.25;
 
-/** The width of the world at zoom 0, in points. */
-const TILE_SIZE = 512;
-
-/** The query circle fits between the banner and the resting sheet at this share of the height. */
-const CIRCLE_HEIGHT_FRACTION = 0.28;
-
-/** Returns the zoom at which the query radius around `point` is in view. */
-export function calculateRadiusZoom(point: Coordinates, windowHeight: number): number {
-  const parallelLengthM = 2 * Math.PI * EARTH_RADIUS_M * Math.cos(point.lat * RADIANS_PER_DEGREE);
-  const metresPerPoint = (2 * QUERY_RADIUS_M) / (windowHeight * CIRCLE_HEIGHT_FRACTION);
-  return Math.max(0, Math.log2(parallelLengthM / metresPerPoint / TILE_SIZE));
-}
-
 export function isViewportTooLarge({ southWest, northEast }: MapBounds): boolean {
   return (
     (northEast.lat - southWest.lat) * Math.abs(northEast.lon - southWest.lon) >
@@ -55,13 +37,13 @@ export function selectDrawnBox(point: Coordinates, viewport: MapBounds | null): 
           north: viewport.northEast.lat,
         }
       : createBoxAround(point, DEFAULT_DRAWN_RADIUS_M);
-  const roundDown = (degrees: number): number =>
+  const floorToGrid = (degrees: number): number =>
     Math.floor(degrees / GRID_STEP_DEG) * GRID_STEP_DEG;
   return {
-    west: roundDown(west),
-    south: roundDown(south),
-    east: roundDown(east) + GRID_STEP_DEG,
-    north: roundDown(north) + GRID_STEP_DEG,
+    west: floorToGrid(west),
+    south: floorToGrid(south),
+    east: floorToGrid(east) + GRID_STEP_DEG,
+    north: floorToGrid(north) + GRID_STEP_DEG,
   };
 }
 

@@ -31,7 +31,7 @@ it.each([
   [ZONE_TYPES, 'Nothing mapped nearby. Check the official map', 'neutral'],
   [['aerodrome'], 'Zone data is incomplete here. Check the official map', 'warning'],
   [[], 'No zone data here. Check the official map', 'warning'],
-])('never calls an empty list clear with coverage %j', (coveredTypes, text, tone) => {
+])('refers to the official map for an empty list with coverage %j', (coveredTypes, text, tone) => {
   expect(summarizeRestrictions([], coveredTypes)).toEqual({ text, tone });
 });
 

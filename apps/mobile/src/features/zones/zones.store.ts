@@ -26,7 +26,7 @@ const QUERY_KEY_PREFIX = 'zones';
 /** The repository caches the assets, and results share zone objects that must keep their identity. */
 const ASSET_QUERY_OPTIONS = { staleTime: Infinity, gcTime: 0, structuralSharing: false };
 
-/** Within it, the last report stays up during the next query, so GPS updates cause no flicker. */
+/** Within this distance the previous report is the placeholder, so GPS updates cause no flicker. */
 const PLACEHOLDER_RADIUS_M = 100;
 
 export function useZoneReport(point: Coordinates | null): UseQueryResult<ZoneReport> {

@@ -1,4 +1,5 @@
-import { type Coordinates, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@hoverbook/core/geodesy';
+import { type Coordinates, METRES_PER_DEGREE } from '@hoverbook/core/geodesy';
+import { calculateCircleZoom } from '@hoverbook/core/map-zoom';
 import { TRAFFIC_RADIUS_M } from '@hoverbook/core/traffic';
 import { Text, useTheme } from '@hoverbook/ui';
 import { circle } from '@turf/circle';
@@ -16,8 +17,6 @@ import { trafficStrings } from '../traffic.strings';
 import { createAircraftMarker } from './AircraftMarker';
 
 const RING_RADII_M = [10_000, 20_000, TRAFFIC_RADIUS_M];
-/** The width of the world at zoom 0, in points. */
-const WORLD_WIDTH = 512;
 const OUTER_RING_SCREEN_FRACTION = 0.96;
 const FOCUS_ZOOM = 10.5;
 
@@ -28,11 +27,6 @@ interface TrafficMapProps {
   focus: Coordinates | null;
   cameraRevision: number;
   insets: MapInsets;
-}
-
-function calculateOverviewZoom(lat: number, ringDiameter: number): number {
-  const parallelLengthM = 360 * METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
-  return Math.log2((parallelLengthM / (2 * TRAFFIC_RADIUS_M)) * (ringDiameter / WORLD_WIDTH));
 }
 
 export function TrafficMap({
@@ -92,8 +86,9 @@ export function TrafficMap({
   // The rounded centre keeps GPS drift from moving a map that the pilot has panned.
   const overview = {
     center: roundCoordinates(coordinates),
-    zoom: calculateOverviewZoom(
-      coordinates.lat,
+    zoom: calculateCircleZoom(
+      coordinates,
+      TRAFFIC_RADIUS_M,
       Math.min(width, height) * OUTER_RING_SCREEN_FRACTION,
     ),
   };

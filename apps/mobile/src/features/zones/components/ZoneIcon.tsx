@@ -12,7 +12,7 @@ interface ZoneIconProps {
   hasOutline?: boolean;
 }
 
-/** A tile in the layer's map colour, so that each row is also a key to the map. */
+/** A tile in the layer's map colour, so that each row is also a legend entry. */
 export function ZoneIcon({ layerId, hasOutline = false }: ZoneIconProps): ReactNode {
   const { icon, accent, isDashed } = APPEARANCE_BY_LAYER[layerId];
   const color = useTheme().colors.accent[accent];
