@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { HOUR_MS } from '@hoverbook/core/time';
 import {
   type BuildStamp,
   calculateInputDigest,
@@ -10,7 +11,7 @@ import type { Manifest } from './source';
 import type { InputOptions, SourceFailure } from './source-loader';
 
 /** Keeps a machine without a connection from waiting for timeouts on every command. */
-const DOWNLOAD_RETRY_INTERVAL_MS = 60 * 60 * 1000;
+const DOWNLOAD_RETRY_INTERVAL_MS = HOUR_MS;
 
 export interface BuildOptions extends InputOptions {
   manifest: Manifest;

@@ -10,7 +10,7 @@ import type { InputOptions, SourceFailure } from './source-loader';
 const STAMP_FILE_NAME = 'build-stamp.json';
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 
-/** Besides the lock file and this directory, the files whose content shapes the assets. */
+/** Besides the lock file and this directory, the files whose content determines the assets. */
 const APP_MODULE_PATHS = [
   'glossary/legal-acts.ts',
   'glossary/rule-text.ts',

@@ -51,7 +51,7 @@ export function readGeoJsonZones(
   if (typeof numberMatched === 'number' && numberMatched > features.length) {
     throw new Error(`the WFS response has ${features.length} of ${numberMatched} features`);
   }
-  const reproject = createReprojector(findEpsgCode(crs?.properties.name, entryName, format));
+  const reprojectPolygon = createReprojector(findEpsgCode(crs?.properties.name, entryName, format));
 
   const zones = features.map(({ geometry, properties }) => {
     const readText = (key: string): string => String(properties[key] ?? '');
@@ -61,7 +61,7 @@ export function readGeoJsonZones(
       category: format.categoryProperty ? readText(format.categoryProperty) : '',
       floor: null,
       ceiling: null,
-      polygons: geometry.map(reproject),
+      polygons: geometry.map(reprojectPolygon),
     };
   });
   return { zones, dataDate: timeStamp?.slice(0, 10) };

@@ -28,7 +28,7 @@ function parseMarker(line: string): Marker | null {
   return { label, style, hasDash: dash !== undefined };
 }
 
-function takeUntil(lines: readonly string[], isEnd: (line: string) => boolean): string[] {
+function takeLinesUntil(lines: readonly string[], isEnd: (line: string) => boolean): string[] {
   const endIndex = lines.findIndex(isEnd);
   return lines.slice(0, endIndex === -1 ? undefined : endIndex);
 }
@@ -38,7 +38,7 @@ function findSection(markdown: string, heading: string): string[] {
   const headingPattern = new RegExp(`^#+ ${heading.replaceAll('.', '\\.')}(\\.? |\\.?$)`);
   const headingIndex = lines.findIndex((line) => headingPattern.test(line));
   if (headingIndex === -1) throw new Error(`heading "${heading}" was not found`);
-  return takeUntil(lines.slice(headingIndex + 1), (line) => SECTION_START_PATTERN.test(line))
+  return takeLinesUntil(lines.slice(headingIndex + 1), (line) => SECTION_START_PATTERN.test(line))
     .filter((line) => line.trim() !== '')
     .filter((line) => !NON_LEGAL_LINE_PATTERN.test(line));
 }
@@ -55,7 +55,7 @@ function findSubdivision(lines: readonly string[], label: string): string[] | nu
   const isListItem = markers[startIndex]?.hasDash === true;
   const isEnd = (line: string): boolean =>
     parseMarker(line)?.style === style || (isListItem && !/^[ -]/.test(line));
-  return [startLine, ...takeUntil(lines.slice(startIndex + 1), isEnd)];
+  return [startLine, ...takeLinesUntil(lines.slice(startIndex + 1), isEnd)];
 }
 
 /** Returns the Markdown lines at `markerPath` under `heading`: the whole section for an empty path. */

@@ -100,15 +100,15 @@ describeWithCorpus('the published data', () => {
   });
 
   it('keeps every ring', () => {
-    const changed = listPublishedRings().filter(
+    const changedZones = listPublishedRings().filter(
       ({ rings, zone }) => decodePolygons(zone.geometry).flat().length !== rings.length,
     );
 
-    expect(changed.map(({ zone }) => zone.name)).toEqual([]);
+    expect(changedZones.map(({ zone }) => zone.name)).toEqual([]);
   });
 
   it('keeps every tenth published position within 30 m of its zone', () => {
-    const moved = listPublishedRings().filter(({ rings, zone }) =>
+    const displacedZones = listPublishedRings().filter(({ rings, zone }) =>
       rings.some((ring) =>
         ring.some(
           ([lon, lat], index) =>
@@ -117,7 +117,7 @@ describeWithCorpus('the published data', () => {
       ),
     );
 
-    expect(moved.map(({ zone }) => zone.name)).toEqual([]);
+    expect(displacedZones.map(({ zone }) => zone.name)).toEqual([]);
   });
 
   it('has a mapping for every published category', () => {

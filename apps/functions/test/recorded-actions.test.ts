@@ -101,14 +101,14 @@ describeWithCorpus('actions with responses recorded from Moodle 4.5', () => {
     ]);
   });
 
-  it('leaves a YouTube video to the campus', async () => {
+  it('marks a YouTube video as campus-only', async () => {
     expect(await fetchLessonVideo(campus.context, '9')).toEqual({
       status: 'campus-only',
       reason: 'external-player',
     });
   });
 
-  it('leaves an editor export with other question types to the campus', () => {
+  it('marks an editor export with other question types as campus-only', () => {
     expect(parseInteractiveVideo(readRecordedJson('h5p-content-editor-export'))).toEqual({
       status: 'campus-only',
       reason: 'unsupported-content',

@@ -9,7 +9,7 @@ jest.mock('firebase-functions/logger');
 describeWithCorpus('sync with responses recorded from Moodle 4.5', () => {
   const campus = setUpTestCampus(createRecordedResponder);
 
-  async function syncAt(instant = '2027-01-09T16:26:00Z') {
+  async function syncCoursesAt(instant = '2027-01-09T16:26:00Z') {
     await syncCourses({ ...campus.context, nowMs: Date.parse(instant) });
     return campus.store;
   }
@@ -39,11 +39,11 @@ describeWithCorpus('sync with responses recorded from Moodle 4.5', () => {
   ])('reports the response %s as %s', async (name, failure) => {
     campus.override = () => ({ json: readRecordedJson(name) });
 
-    await expect(syncAt()).rejects.toMatchObject({ failure });
+    await expect(syncCoursesAt()).rejects.toMatchObject({ failure });
   });
 
   it('loads every part of a course and decodes its title', async () => {
-    const { courseById } = await syncAt();
+    const { courseById } = await syncCoursesAt();
 
     expect(courseById['2']).toMatchObject({
       title: 'Drone Pilot A1/A3 & A2',
@@ -53,11 +53,11 @@ describeWithCorpus('sync with responses recorded from Moodle 4.5', () => {
   });
 
   it('keeps the progress of an untracked course unknown', async () => {
-    expect((await syncAt()).courseById['3'].progressPct).toBeNull();
+    expect((await syncCoursesAt()).courseById['3'].progressPct).toBeNull();
   });
 
   it('nests a subsection in its module', async () => {
-    const { courseById, lessonById } = await syncAt();
+    const { courseById, lessonById } = await syncCoursesAt();
 
     expect(courseById['2'].modules.map(({ title }) => title)).toEqual([
       'Theory',
@@ -78,20 +78,20 @@ describeWithCorpus('sync with responses recorded from Moodle 4.5', () => {
     ['10', { kind: 'assignment', status: 'to-do' }],
     ['12', { kind: 'quiz', status: 'to-do' }],
   ])('converts the content of module %s', async (lessonId, content) => {
-    expect((await syncAt()).lessonById[lessonId].content).toMatchObject(content);
+    expect((await syncCoursesAt()).lessonById[lessonId].content).toMatchObject(content);
   });
 
   it.each([
     ['page', '1', ['heading', 'paragraph', 'list-item', 'image']],
     ['book', '3', ['heading', 'paragraph', 'heading', 'paragraph', 'heading', 'paragraph']],
   ])('converts a %s to blocks', async (_name, lessonId, blockTypes) => {
-    const { content } = (await syncAt()).lessonById[lessonId];
+    const { content } = (await syncCoursesAt()).lessonById[lessonId];
 
     expect(content.blocks.map(({ type }) => type)).toEqual(blockTypes);
   });
 
   it('gives the reason of a lock as plain text', async () => {
-    expect((await syncAt()).lessonById['16'].lockReason).toBe(
+    expect((await syncCoursesAt()).lessonById['16'].lockReason).toBe(
       'Not available unless: The activity Mock exam is marked complete',
     );
   });
@@ -101,7 +101,7 @@ describeWithCorpus('sync with responses recorded from Moodle 4.5', () => {
     ['an assignment with a personal extension', '11', '2027-01-12T16:00:00.000Z'],
     ['a quiz', '12', '2027-01-19T16:00:00.000Z'],
   ])('reads the due date of %s', async (_name, lessonId, dueAt) => {
-    expect((await syncAt()).lessonById[lessonId].dueAt).toBe(dueAt);
+    expect((await syncCoursesAt()).lessonById[lessonId].dueAt).toBe(dueAt);
   });
 
   it('reads a submitted assignment', async () => {
@@ -110,13 +110,13 @@ describeWithCorpus('sync with responses recorded from Moodle 4.5', () => {
       readRecordedJson('assignment-status-submitted'),
     );
 
-    expect((await syncAt()).lessonById['10'].content.status).toBe('submitted');
+    expect((await syncCoursesAt()).lessonById['10'].content.status).toBe('submitted');
   });
 
   it('reads completion', async () => {
     campus.overrideFunction('core_course_get_contents', readRecordedJson('course-contents-after'));
 
-    const { lessonById } = await syncAt();
+    const { lessonById } = await syncCoursesAt();
 
     expect([lessonById['1'].done, lessonById['12'].done]).toEqual([true, false]);
   });
@@ -136,11 +136,11 @@ describeWithCorpus('sync with responses recorded from Moodle 4.5', () => {
       { lessonId: null, joinUrl: 'https://meet.example.com/j/123?pwd=abc&lang=es' },
     ],
   ])('finds the next live class at %s', async (instant, liveClass) => {
-    expect((await syncAt(instant)).courseById['2'].nextLive).toMatchObject(liveClass);
+    expect((await syncCoursesAt(instant)).courseById['2'].nextLive).toMatchObject(liveClass);
   });
 
   it('has no next live class after the last one', async () => {
-    expect((await syncAt('2027-01-14T00:00:00Z')).courseById['2'].nextLive).toBeNull();
+    expect((await syncCoursesAt('2027-01-14T00:00:00Z')).courseById['2'].nextLive).toBeNull();
   });
 
   it('takes the link of a course event from its location', async () => {
@@ -149,7 +149,7 @@ describeWithCorpus('sync with responses recorded from Moodle 4.5', () => {
       events: [{ ...event, description: '' }],
     });
 
-    expect((await syncAt()).courseById['2'].nextLive.joinUrl).toBe(
+    expect((await syncCoursesAt()).courseById['2'].nextLive.joinUrl).toBe(
       'https://meet.example.com/j/123?pwd=abc&lang=es',
     );
   });
@@ -160,14 +160,14 @@ describeWithCorpus('sync with responses recorded from Moodle 4.5', () => {
       readRecordedJson('bbb-error-server-unavailable'),
     );
 
-    expect((await syncAt()).courseById['2'].nextLive).toMatchObject({
+    expect((await syncCoursesAt()).courseById['2'].nextLive).toMatchObject({
       lessonId: '14',
       endAt: null,
     });
   });
 
   it('lists only the unlocked certificates', async () => {
-    expect(Object.values((await syncAt()).certificateById)).toMatchObject([
+    expect(Object.values((await syncCoursesAt()).certificateById)).toMatchObject([
       { title: 'Attendance certificate', issuedAt: null },
       { title: 'Theory diploma', issuedAt: null },
     ]);
@@ -176,11 +176,11 @@ describeWithCorpus('sync with responses recorded from Moodle 4.5', () => {
   it('reads the issue time of a certificate', async () => {
     campus.overrideFunction('tool_mobile_get_content', readRecordedJson('customcert-issued'));
 
-    expect((await syncAt()).certificateById['15'].issuedAt).toBe('2027-01-09T16:26:15.000Z');
+    expect((await syncCoursesAt()).certificateById['15'].issuedAt).toBe('2027-01-09T16:26:15.000Z');
   });
 
   it('joins no class, issues no certificate and reports no view', async () => {
-    await syncAt();
+    await syncCoursesAt();
 
     expect(JSON.stringify(campus.requests)).not.toMatch(
       /get_join_url|grade_item_update|mobile_certificate_view|customcert\/mobile|mod_\w+_view_|launch_attempt/,

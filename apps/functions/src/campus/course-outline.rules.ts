@@ -1,5 +1,6 @@
 import type { CourseModule, Lesson } from '@hoverbook/core/course';
-import { convertHtmlToText, resolveUrl } from '../moodle/html-blocks';
+import { convertHtmlToText } from '../moodle/html-blocks';
+import { resolveUrl } from '../moodle/web-url';
 import { convertTimestamp, type MoodleModule, type MoodleSection } from './course-contents.schema';
 import type { CourseSummary, StoredLesson } from './student-store';
 

@@ -1,7 +1,8 @@
 import type { Lesson, LessonContent } from '@hoverbook/core/course';
 import { z } from 'zod';
-import { convertHtmlToBlocks, createMedia, resolveUrl } from '../moodle/html-blocks';
+import { convertHtmlToBlocks } from '../moodle/html-blocks';
 import type { MoodleClient } from '../moodle/moodle.client';
+import { createMedia, resolveUrl } from '../moodle/web-url';
 import { fetchAssignmentStatus, fetchQuizStatus } from './activity-status.service';
 import type { MoodleModule } from './course-contents.schema';
 import { getModuleDueAt, listBookChapters } from './course-outline.rules';

@@ -2,8 +2,9 @@ import { CampusError } from '@hoverbook/core/campus-error';
 import type { LiveClass } from '@hoverbook/core/course';
 import { SECOND_MS } from '@hoverbook/core/time';
 import { z } from 'zod';
-import { convertHtmlToBlocks, convertHtmlToText, resolveUrl } from '../moodle/html-blocks';
+import { convertHtmlToBlocks, convertHtmlToText } from '../moodle/html-blocks';
 import { flagSchema, type MoodleClient } from '../moodle/moodle.client';
+import { resolveUrl } from '../moodle/web-url';
 import { convertTimestamp, type MoodleModule } from './course-contents.schema';
 import { getUnlockedLesson, recoverFromFailure, type StudentContext } from './student-context';
 

@@ -74,7 +74,7 @@ describe('syncCourses', () => {
     ]);
   });
 
-  it('leaves a page that is too large for a document to the campus', async () => {
+  it('stores a page above the document size limit as a campus-page', async () => {
     campus.overrideFunction('mod_page_get_pages_by_courses', {
       pages: [{ coursemodule: 202, content: 'a'.repeat(900_000) }],
     });
@@ -101,7 +101,7 @@ describe('syncCourses', () => {
     expect(campus.store.syncState.courseIds).toEqual([]);
   });
 
-  it('syncs the other courses when one is broken', async () => {
+  it('syncs the other courses when one fails', async () => {
     failCourse('2');
 
     await syncCourses(campus.context);
@@ -131,11 +131,11 @@ describe('syncCourses', () => {
 });
 
 describe('syncCourses after an earlier sync', () => {
-  let storedBefore;
+  let storeSnapshot;
 
   beforeEach(async () => {
     await syncCourses(campus.context);
-    storedBefore = JSON.parse(JSON.stringify(campus.store));
+    storeSnapshot = JSON.parse(JSON.stringify(campus.store));
   });
 
   it.each([
@@ -157,7 +157,7 @@ describe('syncCourses after an earlier sync', () => {
     campus.overrideFunction(functionName, response);
 
     await expect(syncCourses(campus.context)).rejects.toMatchObject({ failure });
-    expect(campus.store).toEqual(storedBefore);
+    expect(campus.store).toEqual(storeSnapshot);
   });
 
   it('keeps the sync time when every course fails', async () => {
@@ -166,7 +166,7 @@ describe('syncCourses after an earlier sync', () => {
     await expect(syncCourses({ ...campus.context, nowMs: NOW_MS + 1 })).rejects.toMatchObject({
       failure: 'campus-unavailable',
     });
-    expect(campus.store.syncState).toEqual(storedBefore.syncState);
+    expect(campus.store.syncState).toEqual(storeSnapshot.syncState);
   });
 
   it.each([
@@ -179,7 +179,7 @@ describe('syncCourses after an earlier sync', () => {
 
     await syncCourses(campus.context);
 
-    const { lessonById, certificateById, courseById } = storedBefore;
+    const { lessonById, certificateById, courseById } = storeSnapshot;
     expect(campus.store).toMatchObject({
       lessonById,
       certificateById,

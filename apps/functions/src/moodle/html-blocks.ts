@@ -1,7 +1,7 @@
-import type { LessonBlock, Media, TextSpan } from '@hoverbook/core/lesson-block';
+import type { LessonBlock, TextSpan } from '@hoverbook/core/lesson-block';
 import { type AnyNode, type Element, isTag, isText } from 'domhandler';
 import { DomUtils, parseDocument } from 'htmlparser2';
-import { calculateHash } from '../hash';
+import { createMedia, resolveUrl, WEB_PROTOCOLS } from './web-url';
 
 const OMITTED_TAGS = new Set([
   'button',
@@ -29,7 +29,6 @@ const CONTAINER_TAG_PATTERN =
 const HEADING_TAG_PATTERN = /^h[1-6]$/;
 /** Excludes the no-break space, which HTML does not collapse. */
 const WHITESPACE_PATTERN = /[ \t\r\n\f]+/g;
-const WEB_PROTOCOLS = ['https:', 'http:'];
 
 type SpanStyle = Omit<TextSpan, 'text'>;
 
@@ -41,7 +40,7 @@ const STYLE_BY_TAG = new Map<string, SpanStyle>([
   ['code', { isCode: true }],
 ]);
 
-/** What the enclosing elements give to the text inside them. */
+/** The state that text inherits from its ancestor elements. */
 interface Scope {
   style: SpanStyle;
   listDepth: number;
@@ -50,21 +49,6 @@ interface Scope {
 
 const createParagraph = (spans: TextSpan[]): LessonBlock => ({ type: 'paragraph', spans });
 const ROOT_SCOPE: Scope = { style: {}, listDepth: 0, createBlock: createParagraph };
-
-export function createMedia(sourceUrl: string): Media {
-  return { id: calculateHash(sourceUrl), sourceUrl };
-}
-
-/** Returns the absolute form of `url`, or `null` if it is malformed or has another protocol. */
-export function resolveUrl(
-  url: string | undefined,
-  baseUrl?: string,
-  protocols: string[] = WEB_PROTOCOLS,
-): string | null {
-  if (!url || !URL.canParse(url, baseUrl)) return null;
-  const { protocol, href } = new URL(url, baseUrl);
-  return protocols.includes(protocol) ? href : null;
-}
 
 function trimSpans(spans: TextSpan[]): TextSpan[] {
   const hasContent = (span: TextSpan): boolean => span.text.trim() !== '';
@@ -129,8 +113,8 @@ class BlockWriter {
   private writeText(sourceText: string, scope: Scope): void {
     const collapsedText = sourceText.replace(WHITESPACE_PATTERN, ' ');
     const previousCharacter = this.pendingSpans.at(-1)?.text.at(-1);
-    const followsWhitespace = previousCharacter === ' ' || previousCharacter === '\n';
-    const text = followsWhitespace ? collapsedText.replace(/^ /, '') : collapsedText;
+    const isAfterWhitespace = previousCharacter === ' ' || previousCharacter === '\n';
+    const text = isAfterWhitespace ? collapsedText.replace(/^ /, '') : collapsedText;
     if (text !== '') this.pendingSpans.push({ ...scope.style, text });
   }
 

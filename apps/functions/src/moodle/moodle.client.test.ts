@@ -28,7 +28,7 @@ describe('MoodleSite', () => {
     'https://school.example/moodle2/pluginfile.php/1/a.png',
     'https://school.example/moodle/pluginfile.php/../../other/a.php',
     'https://school.example/moodle/pluginfile.php/%2e%2e/login/index.php',
-  ])('does not take %s for a campus file', (url) => {
+  ])('returns no file path for %s', (url) => {
     expect(site.getFilePath(url)).toBeNull();
   });
 });
@@ -106,7 +106,7 @@ describe('requests to the campus', () => {
     );
   });
 
-  it('does not take a function outside the service for an expired token', async () => {
+  it('reports a function outside the service as not-available', async () => {
     campus.overrideFunction('mod_zoom_get_state', createException('accessexception'));
 
     await expect(

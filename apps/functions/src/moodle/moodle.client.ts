@@ -37,7 +37,7 @@ export async function requestToken(site: MoodleSite, credentials: Credentials): 
 
 /** The campus's web services and files, as one student. */
 export class MoodleClient {
-  private readonly runLimited = createLimit(MAX_CONCURRENT_REQUESTS);
+  private readonly limitConcurrency = createLimit(MAX_CONCURRENT_REQUESTS);
 
   constructor(
     readonly site: MoodleSite,
@@ -46,7 +46,7 @@ export class MoodleClient {
 
   /** Pass a boolean argument as 1 or 0. */
   async callFunction<T>(name: string, args: object, schema: z.ZodType<T>): Promise<T> {
-    const body = await this.runLimited(() =>
+    const body = await this.limitConcurrency(() =>
       this.site.postForm('/webservice/rest/server.php', {
         ...args,
         wstoken: this.token,
@@ -75,7 +75,7 @@ export class MoodleClient {
   }
 
   async downloadPath(path: string, { query, range }: DownloadOptions = {}): Promise<Buffer> {
-    const response = await this.runLimited(() =>
+    const response = await this.limitConcurrency(() =>
       this.site.sendRequest<Buffer>(path, {
         params: { ...query, token: this.token },
         headers: range && { Range: `bytes=${range.offset}-${range.offset + range.byteCount - 1}` },
@@ -86,8 +86,8 @@ export class MoodleClient {
       const errorCode = findErrorCode(JSON.parse(response.data.toString()));
       throw createMoodleError(`Download of ${path}`, errorCode ?? 'unknown');
     }
-    const wasRangeIgnored = range && response.status === 200;
-    return wasRangeIgnored
+    const isRangeIgnored = range && response.status === 200;
+    return isRangeIgnored
       ? response.data.subarray(range.offset, range.offset + range.byteCount)
       : response.data;
   }

@@ -71,8 +71,8 @@ async function decrementCounters(firestore: Firestore, limits: Limit[]): Promise
 }
 
 /**
- * Limits wrong passwords. An attempt is counted before `checkPassword` runs, so that concurrent
- * attempts cannot exceed a limit, and is uncounted if it ends in any other way.
+ * Limits wrong passwords. The counters are incremented before `checkPassword` runs, so that
+ * concurrent attempts cannot exceed a limit, and decremented unless the password is wrong.
  */
 export async function throttleAttempt<T>(
   firestore: Firestore,

@@ -12,9 +12,11 @@ export async function saveAuthUser(auth: Auth, uid: string, profile: AuthProfile
   if (existingUser?.disabled) throw new CampusError('account-needs-action');
 
   // The campus gave the username to another person, and Firebase requires unique emails.
-  const previousHolder = users.find((user) => user.uid !== uid);
-  if (previousHolder) {
-    await auth.updateUser(previousHolder.uid, { email: `${previousHolder.uid}+${profile.email}` });
+  const conflictingUser = users.find((user) => user.uid !== uid);
+  if (conflictingUser) {
+    await auth.updateUser(conflictingUser.uid, {
+      email: `${conflictingUser.uid}+${profile.email}`,
+    });
   }
 
   if (existingUser) await auth.updateUser(uid, profile);

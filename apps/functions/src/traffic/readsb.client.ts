@@ -46,7 +46,7 @@ export async function fetchFeedAircraft(
     throw new FeedStatusError(response.status, retryAfterS * SECOND_MS);
   }
 
-  // A frozen or cached feed keeps responding with status 200.
+  // A stalled or cached feed keeps responding with status 200.
   const feedAgeS = Math.max(0, nowMs - (findFeedTimeMs(response.data) ?? nowMs)) / SECOND_MS;
   if (feedAgeS > MAX_FEED_AGE_S) throw new Error(`The traffic feed's data is ${feedAgeS} s old`);
   return parseReadsbResponse(response.data).map((aircraft) => ({

@@ -10,10 +10,10 @@ const CACHE_TTL_MS = 5 * SECOND_MS;
 const MAX_CELL_COUNT = 500;
 const INITIAL_BACKOFF_MS = 10 * SECOND_MS;
 const MAX_BACKOFF_MS = 2 * MINUTE_MS;
-/** A refusal needs a change of settings or the operator's approval, so retrying does not help. */
-const REFUSAL_BACKOFF_MS = HOUR_MS;
+/** Status 401 or 403 needs new settings or the operator's approval, so a retry does not help. */
+const ACCESS_DENIED_BACKOFF_MS = HOUR_MS;
 
-type FetchFeed = (center: Coordinates, radiusM: number) => Promise<Aircraft[]>;
+type FeedFetcher = (center: Coordinates, radiusM: number) => Promise<Aircraft[]>;
 
 interface CellEntry {
   requestedAtMs: number;
@@ -27,7 +27,7 @@ export class TrafficCache {
   private nextBackoffMs = INITIAL_BACKOFF_MS;
 
   constructor(
-    private readonly fetchFeed: FetchFeed,
+    private readonly fetchFeed: FeedFetcher,
     private readonly getNowMs: () => number,
   ) {}
 
@@ -71,7 +71,7 @@ export class TrafficCache {
     const nowMs = this.getNowMs();
     if (nowMs < this.backoffEndMs) return;
     if (status === 401 || status === 403) {
-      this.backoffEndMs = nowMs + REFUSAL_BACKOFF_MS;
+      this.backoffEndMs = nowMs + ACCESS_DENIED_BACKOFF_MS;
     } else if (status === 429 || status >= 500) {
       this.backoffEndMs = nowMs + Math.max(this.nextBackoffMs, retryAfterMs);
       this.nextBackoffMs = Math.min(2 * this.nextBackoffMs, MAX_BACKOFF_MS);

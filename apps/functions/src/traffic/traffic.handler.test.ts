@@ -124,7 +124,7 @@ describe('the traffic proxy with a failing feed', () => {
   });
 
   it.each([1_800_000_000_000, 1_800_000_000])(
-    'reports a feed frozen at %i as unavailable',
+    'responds with 503 to the stale feed timestamp %i',
     async (now) => {
       setFeedResponse(200, JSON.stringify({ ac: [], now }));
       nowMs = 1_800_000_061_000;
@@ -140,7 +140,7 @@ describe('the traffic proxy with a failing feed', () => {
     expect((await requestTraffic()).data.aircraft[0].positionAgeS).toBe(22);
   });
 
-  it('times out', async () => {
+  it('responds with 503 after the feed timeout', async () => {
     feedTimeoutMs = 20;
     handleFeedRequest.mockImplementation(() => undefined);
 
@@ -185,7 +185,7 @@ describe('the traffic proxy with a failing feed', () => {
     expect((await requestTraffic()).data).toEqual({ aircraft: [] });
   });
 
-  it('stops for an hour after a 403', async () => {
+  it('backs off for an hour after a 403', async () => {
     setFeedResponse(403);
 
     expect(await countFeedRequestsAfter(0, 10_000, 3_599_999)).toBe(1);

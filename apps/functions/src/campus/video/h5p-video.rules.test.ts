@@ -27,7 +27,7 @@ describe('parseInteractiveVideo', () => {
     'https://youtu.be/a',
     'https://vimeo.com/1',
     'https://school.cloud.panopto.eu/Viewer.aspx',
-  ])('leaves %s to the campus', (path) => {
+  ])('marks %s as campus-only', (path) => {
     expect(parseVideo({ path })).toEqual({ status: 'campus-only', reason: 'external-player' });
   });
 
@@ -46,7 +46,7 @@ describe('parseInteractiveVideo', () => {
         ],
       },
     ],
-  ])('leaves a video with %s to the campus', (_name, content) => {
+  ])('marks a video with %s as campus-only', (_name, content) => {
     expect(parseVideo(content)).toEqual({ status: 'campus-only', reason: 'unsupported-content' });
   });
 

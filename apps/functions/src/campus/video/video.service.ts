@@ -1,8 +1,8 @@
 import { CampusError } from '@hoverbook/core/campus-error';
 import { createPlainVideo, type LessonVideo, type VideoResult } from '@hoverbook/core/lesson-video';
 import { z } from 'zod';
-import { resolveUrl } from '../../moodle/html-blocks';
 import { flagSchema, type MoodleClient } from '../../moodle/moodle.client';
+import { resolveUrl } from '../../moodle/web-url';
 import { reportCompletion } from '../lesson.service';
 import { getUnlockedLesson, type StudentContext } from '../student-context';
 import type { StoredLesson } from '../student-store';
