@@ -8,12 +8,12 @@ import {
   spacing,
   Stack,
   Text,
-  useConfirm,
 } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { Screen } from '../../components/Screen';
+import { useConfirmDeletion } from '../../components/useConfirmDeletion';
 import { useSaveAction } from '../../components/useSaveAction';
 import { commonStrings } from '../../i18n/common.strings';
 import { useFormatter, useStrings } from '../../i18n/useLocale';
@@ -37,17 +37,15 @@ export function ChecklistRecordScreen({
   const { formatDateTime } = useFormatter();
   const database = useDatabase();
   const save = useSaveAction();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const run = useRecord(checklistRunCollection, route.params.runId);
   const { flight, timeZone } = useRunFlight({ flightId: run?.flightId ?? null });
   if (!run) return <MissingRecordScreen title={t('checklist')} />;
 
   async function deleteRun(deletedRun: ChecklistRun): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: t('deleteRunTitle'),
       message: t('deleteRunMessage'),
-      confirmLabel: tCommon('delete'),
-      isDestructive: true,
     });
     if (isConfirmed && (await save(() => removeRun(database, deletedRun)))) navigation.goBack();
   }

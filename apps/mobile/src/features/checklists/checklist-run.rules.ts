@@ -61,8 +61,8 @@ export function toggleRunItem(run: RunContent, itemId: string, nowMs: number): R
   return { ...run, checked, completedAt: isComplete ? toIsoInstant(nowMs) : null };
 }
 
-/** Returns a test for instants near `nowMs`, on both sides because the clock can be set back. */
-function createRecencyTest(nowMs: number): (instant: string) => boolean {
+/** Accepts instants on both sides of `nowMs`, because the clock can be set back. */
+function createRecencyPredicate(nowMs: number): (instant: string) => boolean {
   const earliest = toIsoInstant(nowMs - RUN_VALIDITY_HOURS * HOUR_MS);
   const latest = toIsoInstant(nowMs + RUN_VALIDITY_HOURS * HOUR_MS);
   return (instant) => instant >= earliest && instant <= latest;
@@ -79,7 +79,7 @@ export function listOpenRuns(
   { phase, flightId }: RunScope,
   nowMs: number,
 ): ChecklistRun[] {
-  const isRecent = createRecencyTest(nowMs);
+  const isRecent = createRecencyPredicate(nowMs);
   // After an interrupted take-off, a flight can list a run whose `flightId` is still null.
   const isOnAnotherFlight = (run: ChecklistRun): boolean =>
     flights.some((flight) => flight.id !== flightId && flight.checklistRunIds.includes(run.id));
@@ -116,7 +116,7 @@ export function findPostFlightTarget(
   flights: readonly Flight[],
   nowMs: number,
 ): Flight | undefined {
-  const isRecent = createRecencyTest(nowMs);
+  const isRecent = createRecencyPredicate(nowMs);
   const recentFlights = flights.filter(({ endAt }) => endAt !== null && isRecent(endAt));
   return findRunningFlight(flights) ?? listCompletedFlights(recentFlights)[0];
 }

@@ -43,7 +43,7 @@ export function useTemplateActions(template: ChecklistTemplate): SheetAction[] {
   const actions: SheetAction[] = [
     {
       label: tCommon('edit'),
-      icon: 'pencil',
+      icon: 'pencil-outline',
       onPress: () => navigation.navigate('ChecklistEditor', { templateId: template.id }),
     },
     { label: tCommon('duplicate'), icon: 'content-copy', onPress: duplicateTemplate },

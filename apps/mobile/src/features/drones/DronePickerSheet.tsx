@@ -42,7 +42,7 @@ export function DronePickerSheet({
         description: summarizeDrone(drone),
         icon: 'quadcopter',
       }))}
-      value={selectedDroneId ?? ''}
+      value={selectedDroneId}
       onChange={onSelect}
       footer={<Button label={t('addDrone')} icon="plus" variant="tint" onPress={openDroneForm} />}
     />

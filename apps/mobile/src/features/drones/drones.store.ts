@@ -19,9 +19,11 @@ export function useDroneById(): ReadonlyMap<string, Drone> {
   return useMemo(() => new Map(drones.map((drone) => [drone.id, drone])), [drones]);
 }
 
-/** Returns the selected drone, or the oldest one in service if it was archived or deleted. */
+/** Returns the selected drone, or the oldest unarchived one if it was archived or deleted. */
 export function useActiveDrone(): Drone | null {
   const [activeDroneId] = useStoredValue(activeDroneIdValue);
-  const dronesInService = useDrones().filter((drone) => !drone.archived);
-  return dronesInService.find((drone) => drone.id === activeDroneId) ?? dronesInService[0] ?? null;
+  const unarchivedDrones = useDrones().filter((drone) => !drone.archived);
+  return (
+    unarchivedDrones.find((drone) => drone.id === activeDroneId) ?? unarchivedDrones[0] ?? null
+  );
 }

@@ -49,10 +49,10 @@ export function useDroneForm(
   function applyPreset(preset: DronePreset): void {
     const values = form.getValues();
     const suggestedName = appliedPreset && getShortModelName(appliedPreset);
-    const hasOwnName = values.name !== '' && values.name !== suggestedName;
+    const hasCustomName = values.name !== '' && values.name !== suggestedName;
     const fields = {
       ...toDroneLimits(preset),
-      name: hasOwnName ? values.name : getShortModelName(preset),
+      name: hasCustomName ? values.name : getShortModelName(preset),
       serialNumber: values.serialNumber,
     };
     form.reset(toDroneFormValues(fields, formatter), { keepDefaultValues: true });

@@ -1,3 +1,4 @@
+import { preventLineBreaks } from '@hoverbook/core/text';
 import { useFormatter, useStrings } from '../../i18n/useLocale';
 import { useTotalsByDrone } from '../flights/flights.store';
 import type { Drone } from './drone.schema';
@@ -11,7 +12,7 @@ export function useDroneSummary(): (drone: Drone) => string {
   return (drone) => {
     const totals = totalsByDroneId.get(drone.id);
     const flightTime = totals
-      ? t('flown', { duration: formatter.formatDuration(totals.durationMin) })
+      ? t('flown', { duration: preventLineBreaks(formatter.formatDuration(totals.durationMin)) })
       : t('notFlown');
     return `${formatter.formatWeight(drone.weightG)} · ${flightTime}`;
   };

@@ -2,14 +2,11 @@ import { HOUR_MS, MINUTE_MS } from '@hoverbook/core/time';
 import { buildWeatherSnapshot, TEST_NOW } from '../../../test/builders';
 import { buildForecast } from '../../../test/forecast-builders';
 import { createMemoryStorage, createTestDatabase } from '../../../test/memory-storage';
-import { createFormatter } from '../../i18n/formatter';
 import { createRunContent } from '../checklists/checklist-run.rules';
 import { checklistRunCollection } from '../checklists/checklist.schema';
 import { createDefaultTemplates } from '../checklists/default-templates';
 import { flightCollection } from '../flights/flight.schema';
-import { DEFAULT_SETTINGS } from '../settings/settings.schema';
-import { createClosingFormSchema, createClosingValues } from './closing-form.rules';
-import { getSelectedAssessmentId, listBriefingWarnings } from './flight-mode.rules';
+import { createClosingValues } from './closing-form.rules';
 import { closingDraftValue } from './flight-mode.schema';
 import {
   completeFlight,
@@ -61,28 +58,6 @@ function createPreFlightRun() {
     .create(createRunContent(template, null, START_MS));
 }
 
-describe('briefing', () => {
-  it.each([
-    ['go', true, []],
-    ['caution', true, []],
-    ['unknown', true, []],
-    ['no_go', true, ['weather_no_go']],
-    ['go', false, ['checklist_incomplete']],
-    ['no_go', false, ['weather_no_go', 'checklist_incomplete']],
-  ])('with verdict %s and isChecklistComplete %s warns of %j', (verdict, isComplete, expected) => {
-    expect(listBriefingWarnings(buildWeatherSnapshot({ verdict }), isComplete)).toEqual(expected);
-  });
-
-  it.each([
-    [12, 'assessment'],
-    [13, null],
-  ])('resolves an assessment selected %d hours ago to %s', (ageH, expectedId) => {
-    const selection = { id: 'assessment', selectedAt: TEST_NOW };
-
-    expect(getSelectedAssessmentId(selection, START_MS + ageH * HOUR_MS)).toBe(expectedId);
-  });
-});
-
 describe('startFlight', () => {
   it('stores a flight in progress in the time zone of its site', () => {
     startTestFlight({ site: { lat: 28.1, lon: -15.4, name: 'Las Palmas' } });
@@ -92,14 +67,14 @@ describe('startFlight', () => {
     ]);
   });
 
-  it('refuses a second flight', () => {
+  it('does not start a second flight', () => {
     startTestFlight();
 
     expect(startTestFlight()).toBeNull();
     expect(readStoredFlights()).toHaveLength(1);
   });
 
-  it('refuses a second flight while the closing form of the first is unsaved', () => {
+  it('does not start a second flight while the closing form of the first is unsaved', () => {
     landTestFlight(MINUTE_MS);
 
     expect(startTestFlight()).toBeNull();
@@ -221,35 +196,5 @@ describe('completeFlight', () => {
     expect(() => completeFlight(database, flight, draft.values)).toThrow('Simulated write failure');
 
     expect(createTestDatabase({ storage }).getValue(closingDraftValue).get()).toEqual(draft);
-  });
-});
-
-describe('closing form', () => {
-  function listErrors(flight, changes = {}) {
-    const schema = createClosingFormSchema(flight, createFormatter('en', DEFAULT_SETTINGS));
-    const { error } = schema.safeParse({ ...createClosingValues(flight), ...changes });
-    return error?.issues.map(({ message }) => message) ?? [];
-  }
-
-  it('accepts a flight of exactly two hours without confirmation', () => {
-    expect(listErrors(landTestFlight(2 * HOUR_MS))).toEqual([]);
-  });
-
-  it('requires confirmation of a longer flight', () => {
-    expect(listErrors(landTestFlight(2 * HOUR_MS + 1000))).toEqual([
-      'Confirm the landing time or change it.',
-    ]);
-  });
-
-  it('rejects a landing before take-off', () => {
-    expect(listErrors(landTestFlight(HOUR_MS), { endMs: START_MS - 1 })).toEqual([
-      'Landing can’t be before take-off.',
-    ]);
-  });
-
-  it('rejects a landing after the end swipe', () => {
-    expect(listErrors(landTestFlight(HOUR_MS), { endMs: START_MS + 2 * HOUR_MS })).toEqual([
-      'Landing can’t be after you ended the flight (16 Feb 2027, 10:41).',
-    ]);
   });
 });

@@ -3,7 +3,7 @@ import { defineStrings } from '../../i18n/strings';
 export const homeStrings = defineStrings('home', {
   en: {
     title: 'Before',
-    site: '{{name}} · at {{height}}',
+    atHeight: 'at {{height}}',
     changeLocation: 'Change location',
     noDroneTitle: 'Add your drone',
     noDroneMessage: 'Its limits turn the forecast into Go, Caution or No-go.',
@@ -26,7 +26,7 @@ export const homeStrings = defineStrings('home', {
   },
   es: {
     title: 'Antes',
-    site: '{{name}} · a {{height}}',
+    atHeight: 'a {{height}}',
     changeLocation: 'Cambiar de ubicación',
     noDroneTitle: 'Añade tu dron',
     noDroneMessage: 'Con sus límites, la previsión te dirá si puedes volar.',

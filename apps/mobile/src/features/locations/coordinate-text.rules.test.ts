@@ -65,7 +65,7 @@ describe('parseCoordinateText', () => {
     ["40°60'N 3°45'W", 'malformed'],
     ["40.5°30'N 3°45'W", 'malformed'],
     ['https://maps.app.goo.gl/abc123', 'link-without-coordinates'],
-  ])('refuses %j as %s', (text, problem) => {
+  ])('rejects %j as %s', (text, problem) => {
     expect(parseCoordinateText(text)).toEqual({ status: 'invalid', problem });
   });
 });

@@ -46,7 +46,7 @@ export function resolveLocation(
   return { ...DEFAULT_LOCATION, source: 'default', accuracyM: null };
 }
 
-/** Keeps the previous coordinates of a stationary phone, so that maps and queries stay still. */
+/** Keeps the coordinates of a stationary phone, so that map cameras and query keys are stable. */
 export function suppressJitter(previousFix: GpsFix | undefined, fix: GpsFix): GpsFix {
   if (!previousFix || calculateDistanceM(previousFix, fix) > JITTER_RADIUS_M) return fix;
   return { ...fix, lat: previousFix.lat, lon: previousFix.lon };

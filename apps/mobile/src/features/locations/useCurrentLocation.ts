@@ -22,7 +22,7 @@ export interface CurrentLocation {
   source: LocationSource;
   /** `true` unless this is a fresh GPS fix or a place that the pilot chose. */
   isFallback: boolean;
-  /** `true` while a fallback stands in for a GPS fix that is on its way. */
+  /** `true` while this is a fallback and a GPS request is pending. */
   isLocating: boolean;
   accuracyM: number | null;
   permission: PermissionState;

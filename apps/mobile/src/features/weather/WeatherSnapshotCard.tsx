@@ -1,4 +1,4 @@
-import { Card, Row, spacing, Stat, Text } from '@hoverbook/ui';
+import { Card, Row, SectionHeader, spacing, Stat, Text } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { VerdictBadge } from '../../components/VerdictBadge';
@@ -17,25 +17,25 @@ export function WeatherSnapshotCard({ flight }: { flight: Flight }): ReactNode {
 
   const { title, rows, sourceNote } = describeWeatherSnapshot(snapshot, flight, formatter);
   return (
-    <Card>
-      <Row>
-        <Text role="heading" variant="rowTitle" fill>
-          {title}
+    <>
+      <SectionHeader title={title} size="small" />
+      <Card>
+        <Row>
+          <VerdictBadge verdict={snapshot.verdict} />
+        </Row>
+        <View style={styles.grid}>
+          {rows.map(({ label, value, unit }, rowIndex) => (
+            <View key={rowIndex} style={styles.cell}>
+              <Stat label={label} value={value} unit={unit} />
+            </View>
+          ))}
+        </View>
+        <Text variant="label" color="tertiary">
+          {sourceNote} {t('modification')}
         </Text>
-        <VerdictBadge verdict={snapshot.verdict} />
-      </Row>
-      <View style={styles.grid}>
-        {rows.map(({ label, value, unit }, rowIndex) => (
-          <View key={rowIndex} style={styles.cell}>
-            <Stat label={label} value={value} unit={unit} />
-          </View>
-        ))}
-      </View>
-      <Text variant="label" color="tertiary">
-        {sourceNote} {t('modification')}
-      </Text>
-      <WeatherCredit />
-    </Card>
+        <WeatherCredit />
+      </Card>
+    </>
   );
 }
 

@@ -132,7 +132,7 @@ describe('Madrid forecast', () => {
     [36, 'wind', 'no_go'],
     [104, 'visibility', 'no_go'],
     [156, 'cloud', 'caution'],
-  ])('judges hour %d by its %s as %s', async (index, factor, expectedVerdict) => {
+  ])('evaluates hour %d by its %s as %s', async (index, factor, expectedVerdict) => {
     const { hours } = await loadMadridOutlook();
 
     expect(hours[index].checks[factor].verdict).toBe(expectedVerdict);

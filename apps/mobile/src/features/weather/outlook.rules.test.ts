@@ -2,7 +2,7 @@ import { buildDrone, TEST_NOW } from '../../../test/builders';
 import { buildForecast } from '../../../test/forecast-builders';
 import { buildOutlook } from './outlook.rules';
 
-const GALE = { windKmh: 60 };
+const NO_GO_WIND = { windKmh: 60 };
 
 function buildTestOutlook(forecast, now = TEST_NOW) {
   return buildOutlook(forecast, { limits: buildDrone(), heightM: 60, nowMs: Date.parse(now) });
@@ -58,7 +58,7 @@ describe('best window', () => {
   });
 
   it('is the longest run of Go hours', () => {
-    const { days } = buildTestOutlook(buildForecast({ 11: GALE, 17: GALE }));
+    const { days } = buildTestOutlook(buildForecast({ 11: NO_GO_WIND, 17: NO_GO_WIND }));
 
     expect(days[0].bestWindow).toEqual({
       verdict: 'go',
@@ -74,7 +74,7 @@ describe('best window', () => {
   });
 
   it('is absent if only the night is flyable', () => {
-    const { days } = buildTestOutlook(buildForecast(overrideHours(8, 18, GALE)));
+    const { days } = buildTestOutlook(buildForecast(overrideHours(8, 18, NO_GO_WIND)));
 
     expect(days[0].bestWindow).toBeNull();
   });

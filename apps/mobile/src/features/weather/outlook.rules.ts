@@ -24,7 +24,7 @@ export interface OutlookDay extends SunTimes {
   kpUncheckedFromMs: number | null;
 }
 
-/** A forecast judged for one drone and height, from the current hour on. */
+/** A forecast evaluated for one drone and height, from the current hour on. */
 export interface Outlook extends FlightConditions {
   timeZone: string;
   fetchedAt: string;

@@ -28,7 +28,7 @@ describe('explainHour', () => {
     expect(explainHour(assessment, 'Mini', formatter)).toBe(expectedText);
   });
 
-  it('says that a later Go hour was judged without Kp', () => {
+  it('says that a later Go hour was evaluated without Kp', () => {
     const hour = buildForecastHour({ time: '2027-02-21T08:00:00.000Z', kp: null });
 
     expect(explainHour(assessHour(hour, CONDITIONS), 'Mini', formatter)).toContain(

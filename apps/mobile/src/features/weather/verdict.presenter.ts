@@ -126,7 +126,7 @@ export function summarizeOutlook(outlook: Outlook, formatter: Formatter): string
   const nextGoHour = listUpcomingHours(outlook).find(
     ({ verdict, hour }) => verdict === 'go' && !hour.isNight,
   );
-  // Later hours are judged without Kp, so a missing Kp would always appear to end in an hour.
+  // Later hours are evaluated without Kp, so a missing Kp would always appear to end in an hour.
   if (!nextGoHour || current.hour.kp === null) return causes;
   return t('goodFrom', {
     causes,

@@ -38,7 +38,7 @@ describe('limits', () => {
     [{ kp: 4.67 }, 'caution'],
     [{ kp: 6.33 }, 'caution'],
     [{ kp: 6.67 }, 'no_go'],
-  ])('judges %j as %s', (hour, expectedVerdict) => {
+  ])('evaluates %j as %s', (hour, expectedVerdict) => {
     expect(assessTestHour(hour).verdict).toBe(expectedVerdict);
   });
 
@@ -49,7 +49,7 @@ describe('limits', () => {
   });
 
   it.each([56, 57, 66, 67, 95, 96, 97, 99])(
-    'judges weather code %d as No-go even for a drone that allows rain',
+    'evaluates weather code %d as No-go even for a drone that allows rain',
     (weatherCode) => {
       const { verdict } = assessTestHour({ weatherCode }, { limits: { ...LIMITS, rainOk: true } });
 
@@ -95,7 +95,7 @@ describe('flight height', () => {
 });
 
 describe('missing data', () => {
-  const JUDGED_FIELDS = [
+  const EVALUATED_FIELDS = [
     'windKmh',
     'gustKmh',
     'precipMm',
@@ -105,7 +105,7 @@ describe('missing data', () => {
     'weatherCode',
   ];
 
-  it.each(JUDGED_FIELDS)('is Unknown without %s', (field) => {
+  it.each(EVALUATED_FIELDS)('is Unknown without %s', (field) => {
     expect(assessTestHour({ [field]: null }).verdict).toBe('unknown');
   });
 
@@ -131,7 +131,7 @@ describe('missing data', () => {
     expect(assessTestHour({ visKm: 0.4 }, { limits: null }).verdict).toBe('no_go');
   });
 
-  it('judges a later hour without Kp', () => {
+  it('evaluates a later hour without Kp', () => {
     expect(assessTestHour({ time: LATER_HOUR, kp: null }).verdict).toBe('go');
   });
 
@@ -139,7 +139,7 @@ describe('missing data', () => {
     expect(assessTestHour({ kp: null }).verdict).toBe('caution');
   });
 
-  it('never gives Go or Caution while a judged value is missing', () => {
+  it('never gives Go or Caution while an evaluated value is missing', () => {
     const hourArbitrary = fc.record({
       windKmh: fc.integer({ min: 0, max: 50 }),
       cloudPct: fc.integer({ min: 0, max: 100 }),
@@ -147,7 +147,7 @@ describe('missing data', () => {
     });
 
     fc.assert(
-      fc.property(hourArbitrary, fc.constantFrom(...JUDGED_FIELDS), (hour, missingField) => {
+      fc.property(hourArbitrary, fc.constantFrom(...EVALUATED_FIELDS), (hour, missingField) => {
         expect(['unknown', 'no_go']).toContain(
           assessTestHour({ ...hour, [missingField]: null }).verdict,
         );

@@ -35,7 +35,7 @@ export type Factor =
 /** One factor against its limit. `value` and `limit` are in the units of `ForecastHour`. */
 export interface Check {
   factor: Factor;
-  /** `null` if the hour is judged without this factor. */
+  /** `null` if the hour is evaluated without this factor. */
   verdict: Verdict | null;
   value: number | null;
   limit: number | null;
@@ -59,14 +59,14 @@ function checkWeatherCode(factor: Factor, code: number | null, noGoCodes: number
   return { factor, verdict: noGoCodes.includes(code) ? 'no_go' : 'go', value: code, limit: null };
 }
 
-function judgeWind(windKmh: number | null, limitKmh: number | null): Verdict {
+function evaluateWind(windKmh: number | null, limitKmh: number | null): Verdict {
   if (windKmh === null || limitKmh === null) return 'unknown';
   if (windKmh > limitKmh) return 'no_go';
   return windKmh >= (limitKmh * CAUTION_WIND_PCT) / 100 ? 'caution' : 'go';
 }
 
 function checkWind(factor: Factor, value: number | null, limit: number | null): Check {
-  return { factor, verdict: judgeWind(value, limit), value, limit };
+  return { factor, verdict: evaluateWind(value, limit), value, limit };
 }
 
 /** Applies only if the power-law `wind` is not already over the same limit. */

@@ -45,7 +45,7 @@ export const weatherStrings = defineStrings('weather', {
     noGoFromDetail: 'No-go from {{limit}}',
     forecastHazard: 'Forecast',
     withinLimits: 'Within limits',
-    notJudged: 'Not compared with a limit',
+    notEvaluated: 'Not compared with a limit',
     otherConditions: 'Other conditions',
   },
   es: {
@@ -93,7 +93,7 @@ export const weatherStrings = defineStrings('weather', {
     noGoFromDetail: 'No volar desde {{limit}}',
     forecastHazard: 'Prevista',
     withinLimits: 'Dentro de los límites',
-    notJudged: 'Sin comparar con un límite',
+    notEvaluated: 'Sin comparar con un límite',
     otherConditions: 'Otras condiciones',
   },
 });

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Button, SwitchRow, useConfirm } from '@hoverbook/ui';
+import { Button, SwitchRow } from '@hoverbook/ui';
 import { type ReactNode, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { FormTextField } from '../../../components/FormFields';
 import { FormSheet } from '../../../components/FormSheet';
+import { useConfirmDeletion } from '../../../components/useConfirmDeletion';
 import { commonStrings } from '../../../i18n/common.strings';
 import { createFieldSchemas } from '../../../i18n/field.schema';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
@@ -23,7 +24,7 @@ interface ItemSheetProps {
 export function ItemSheet({ items, itemId, onSave, onClose }: ItemSheetProps): ReactNode {
   const t = useStrings(checklistStrings);
   const tCommon = useStrings(commonStrings);
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const fields = createFieldSchemas(useFormatter());
   const [initialItem] = useState(() => items.find(({ id }) => id === itemId));
   const { control, handleSubmit, formState } = useForm({
@@ -37,12 +38,10 @@ export function ItemSheet({ items, itemId, onSave, onClose }: ItemSheetProps): R
     if (await onSave(upsertItem(items, { id: itemId, ...values }))) onClose();
   });
 
-  async function deleteItem(): Promise<void> {
-    const isConfirmed = await confirm({
+  async function deleteItem({ text }: ChecklistItem): Promise<void> {
+    const isConfirmed = await confirmDeletion({
       title: t('deleteItemTitle'),
-      message: initialItem?.text,
-      confirmLabel: tCommon('delete'),
-      isDestructive: true,
+      message: text,
     });
     if (isConfirmed && (await onSave(removeItem(items, itemId)))) onClose();
   }
@@ -76,7 +75,13 @@ export function ItemSheet({ items, itemId, onSave, onClose }: ItemSheetProps): R
           />
         )}
       />
-      {initialItem && <Button variant="dangerTint" label={t('deleteItem')} onPress={deleteItem} />}
+      {initialItem && (
+        <Button
+          variant="dangerTint"
+          label={t('deleteItem')}
+          onPress={() => deleteItem(initialItem)}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -1,5 +1,6 @@
 import { Badge, Card, Icon, IconTile, Row, Stack, Stat, StatRow, Text } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
 import type { Drone } from '../drone.schema';
 import { droneStrings } from '../drones.strings';
@@ -47,15 +48,20 @@ export function DroneCard({ drone, summary, isActive, onPress }: DroneCardProps)
           value={speed.formatValue(drone.maxGustKmh)}
           unit={speed.symbol}
         />
-        <Stat
-          label={t('temperature')}
-          value={t('temperatureRange', {
-            min: temperature.formatValue(drone.minTempC),
-            max: temperature.formatValue(drone.maxTempC),
-          })}
-          unit={temperature.symbol}
-        />
+        <View style={styles.temperature}>
+          <Stat
+            label={t('temperature')}
+            value={t('temperatureRange', {
+              min: temperature.formatValue(drone.minTempC),
+              max: temperature.formatValue(drone.maxTempC),
+            })}
+            unit={temperature.symbol}
+          />
+        </View>
       </StatRow>
     </Card>
   );
 }
+
+// Fits a range with a negative minimum, so that the columns of all cards align.
+const styles = StyleSheet.create({ temperature: { minWidth: 100 } });

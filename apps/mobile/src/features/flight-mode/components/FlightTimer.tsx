@@ -1,5 +1,6 @@
+import { preventLineBreaks } from '@hoverbook/core/text';
 import { SECOND_MS } from '@hoverbook/core/time';
-import { spacing, Stack, Text } from '@hoverbook/ui';
+import { spacing, Stack, Text, typography } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
@@ -7,7 +8,6 @@ import { useNow } from '../../../platform/useNow';
 import type { Flight } from '../../flights/flight.schema';
 import { flightModeStrings } from '../flight-mode.strings';
 
-const MAX_FONT_SIZE = 72;
 /** The mean advance of the timer's digits and colons, as a fraction of the font size. */
 const CHARACTER_WIDTH_EM = 0.58;
 
@@ -25,7 +25,10 @@ export function FlightTimer({
   const { startAt, endAt, timeZone, placeName } = flight;
 
   const time = formatTimer(((endAt ? Date.parse(endAt) : nowMs) - Date.parse(startAt)) / SECOND_MS);
-  const fontSize = Math.min(MAX_FONT_SIZE, availableWidth / (time.length * CHARACTER_WIDTH_EM));
+  const fontSize = Math.min(
+    typography.timer.fontSize,
+    availableWidth / (time.length * CHARACTER_WIDTH_EM),
+  );
   const startTime = formatTime(startAt, timeZone);
   const period = endAt
     ? `${startTime}–${formatTime(endAt, timeZone)}`
@@ -39,13 +42,12 @@ export function FlightTimer({
         variant="timer"
         align="center"
         isTabular
-        maxFontSizeMultiplier={1}
         style={{ fontSize }}
       >
         {time}
       </Text>
       <Text color="secondary" align="center">
-        {[droneName, placeName, period].filter(Boolean).join(' · ')}
+        {[droneName, placeName, preventLineBreaks(period)].filter(Boolean).join(' · ')}
       </Text>
     </Stack>
   );

@@ -63,7 +63,7 @@ export function InProgressView({ flight }: { flight: Flight }): ReactNode {
       actions={
         <>
           <Badge
-            icon="record"
+            icon={isAirborne ? 'record-circle' : 'flag-checkered'}
             label={t(isAirborne ? 'inProgress' : 'landed')}
             tone={isAirborne ? 'success' : 'warning'}
           />

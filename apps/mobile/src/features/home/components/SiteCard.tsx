@@ -1,3 +1,4 @@
+import { preventLineBreaks } from '@hoverbook/core/text';
 import { Card, Icon, MIN_TOUCH_TARGET, Pressable, Row, spacing, Text } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,8 +10,6 @@ import { describeUpdate } from '../../weather/outlook.presenter';
 import type { OutlookState } from '../../weather/useOutlook';
 import { ZoneLine } from '../../zones/ZoneLine';
 import { homeStrings } from '../home.strings';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 interface SiteCardProps {
   name: string;
@@ -24,8 +23,8 @@ export function SiteCard({ name, coordinates, heightM, weather }: SiteCardProps)
   const t = useStrings(homeStrings);
   const formatter = useFormatter();
   const navigation = useAppNavigation();
-  const height = formatter.height.format(heightM).replace(' ', NO_BREAK_SPACE);
-  const site = t('site', { name, height });
+  const height = t('atHeight', { height: formatter.height.format(heightM) });
+  const site = `${name} · ${preventLineBreaks(height)}`;
   return (
     <Card>
       <Row justify="space-between" style={styles.header}>

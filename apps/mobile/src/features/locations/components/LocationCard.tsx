@@ -1,3 +1,4 @@
+import { preventLineBreaks } from '@hoverbook/core/text';
 import { Button, Card, Stack, spacing, Text } from '@hoverbook/ui';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +14,6 @@ import { savedSiteCollection } from '../saved-site.schema';
 import { SiteNameSheet } from './SiteNameSheet';
 
 const MAP_ZOOM = 10.5;
-const NO_BREAK_SPACE = '\u00A0';
 
 interface LocationCardProps {
   location: NamedLocation;
@@ -44,7 +44,7 @@ export function LocationCard({ location, source }: LocationCardProps): ReactNode
         <Stack gap="xxs">
           <Text variant="heading">{name}</Text>
           <Text variant="caption" color="tertiary">
-            {`${t(`source.${source}`)} · ${formatCoordinates(center).replace(' ', NO_BREAK_SPACE)}`}
+            {`${t(`source.${source}`)} · ${preventLineBreaks(formatCoordinates(center))}`}
           </Text>
         </Stack>
         {!isSaved && (

@@ -8,11 +8,11 @@ import {
   SectionHeader,
   spacing,
   Stack,
-  useConfirm,
 } from '@hoverbook/ui';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { UnreadableRecordsNotice } from '../../../components/UnreadableRecordsNotice';
+import { useConfirmDeletion } from '../../../components/useConfirmDeletion';
 import { useSaveAction } from '../../../components/useSaveAction';
 import { commonStrings } from '../../../i18n/common.strings';
 import { useStrings } from '../../../i18n/useLocale';
@@ -31,7 +31,7 @@ interface SavedSiteListProps {
 export function SavedSiteList({ origin, onSelect }: SavedSiteListProps): ReactNode {
   const t = useStrings(locationStrings);
   const tCommon = useStrings(commonStrings);
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const save = useSaveAction();
   const siteCollection = useCollection(savedSiteCollection);
   const sites = [...useRecords(savedSiteCollection)].sort(
@@ -41,11 +41,9 @@ export function SavedSiteList({ origin, onSelect }: SavedSiteListProps): ReactNo
   const [siteToRename, setSiteToRename] = useState<SavedSite | null>(null);
 
   async function deleteSite({ id, name }: SavedSite): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: t('deleteSiteTitle', { name }),
       message: t('deleteSiteMessage'),
-      confirmLabel: tCommon('delete'),
-      isDestructive: true,
     });
     if (isConfirmed)
       await save(() => siteCollection.remove(id), { successMessage: t('siteDeleted') });
@@ -84,10 +82,14 @@ export function SavedSiteList({ origin, onSelect }: SavedSiteListProps): ReactNo
           title={menuSite.name}
           onClose={() => setMenuSite(null)}
           actions={[
-            { label: tCommon('rename'), icon: 'pencil', onPress: () => setSiteToRename(menuSite) },
+            {
+              label: tCommon('rename'),
+              icon: 'pencil-outline',
+              onPress: () => setSiteToRename(menuSite),
+            },
             {
               label: tCommon('delete'),
-              icon: 'delete',
+              icon: 'trash-can-outline',
               isDestructive: true,
               onPress: () => deleteSite(menuSite),
             },

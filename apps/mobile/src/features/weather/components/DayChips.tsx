@@ -1,4 +1,4 @@
-import { defineStyles, MIN_TOUCH_TARGET, Pressable, spacing, Text } from '@hoverbook/ui';
+import { defineStyles, MIN_TOUCH_TARGET, Pressable, radius, spacing, Text } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
@@ -67,7 +67,7 @@ const useStyles = defineStyles(({ colors }) => ({
     alignItems: 'center',
     paddingHorizontal: 7,
     paddingVertical: spacing.sm,
-    borderRadius: 14,
+    borderRadius: radius.field,
     backgroundColor: colors.surface,
   },
   selectedChip: { backgroundColor: colors.surfaceInverse },

@@ -29,7 +29,7 @@ function WindArrow({ directionDeg }: { directionDeg: number }): ReactNode {
 
 function ValueCells({ assessment: { hour, checks } }: { assessment: HourAssessment }): ReactNode {
   const formatter = useFormatter();
-  const plainColor = hour.isNight ? 'tertiary' : 'primary';
+  const defaultColor = hour.isNight ? 'tertiary' : 'primary';
   return VALUE_COLUMNS.map(({ factor, minWidth }) => {
     const alertColor = getAlertColor(checks[factor]);
     return (
@@ -40,7 +40,7 @@ function ValueCells({ assessment: { hour, checks } }: { assessment: HourAssessme
         <Text
           variant="callout"
           weight={alertColor ? 'bold' : 'regular'}
-          color={alertColor ?? plainColor}
+          color={alertColor ?? defaultColor}
           isTabular
           numberOfLines={1}
           adjustsFontSizeToFit

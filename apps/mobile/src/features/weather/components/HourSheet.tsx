@@ -50,7 +50,7 @@ export function HourSheet({ assessment, timeZone, droneName, onClose }: HourShee
       factors: otherFactors.filter((factor) => checks[factor].verdict === 'go'),
     },
     {
-      title: t('notJudged'),
+      title: t('notEvaluated'),
       factors: otherFactors.filter((factor) => checks[factor].verdict !== 'go'),
     },
   ].filter(({ factors }) => factors.length > 0);

@@ -36,11 +36,11 @@ export const HourTable = memo(function HourTable({
   const formatter = useFormatter();
   const layout = useHourTableLayout();
   const [areEarlyHoursShown, setAreEarlyHoursShown] = useState(false);
-  const dawnIndex = Math.max(
+  const firstDaylightIndex = Math.max(
     0,
     hours.findIndex(({ hour }) => !hour.isNight),
   );
-  const firstShownIndex = isToday || areEarlyHoursShown ? 0 : dawnIndex;
+  const firstShownIndex = isToday || areEarlyHoursShown ? 0 : firstDaylightIndex;
   const headerMargins = { marginLeft: layout.timeWidth, marginRight: layout.verdictWidth };
 
   return (

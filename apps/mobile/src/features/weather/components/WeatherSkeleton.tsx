@@ -1,4 +1,4 @@
-import { Card, Row, Skeleton, SkeletonGroup, Stack } from '@hoverbook/ui';
+import { Card, radius, Row, Skeleton, SkeletonGroup, Stack } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 
 const DAY_COUNT = 7;
@@ -10,7 +10,7 @@ export function WeatherSkeleton(): ReactNode {
       <Row>
         {Array.from({ length: DAY_COUNT }, (_, dayIndex) => (
           <Stack key={dayIndex} fill>
-            <Skeleton height={60} borderRadius={14} />
+            <Skeleton height={60} borderRadius={radius.field} />
           </Stack>
         ))}
       </Row>

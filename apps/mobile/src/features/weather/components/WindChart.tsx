@@ -19,7 +19,7 @@ const LABEL_INSET = 6;
 const LABEL_ABOVE_OFFSET = -5;
 const LABEL_BELOW_OFFSET = 13;
 
-export const GUST_LINE_OPACITY = 0.5;
+export const GUST_LINE_OPACITY = 0.6;
 
 interface LimitLine {
   labelKey: 'limit' | 'windLimit' | 'gustLimit';

@@ -32,12 +32,16 @@ export function useHourTableLayout(): HourTableLayout {
   const { width, fontScale } = useWindowDimensions();
   const scale = Math.max(1, fontScale);
   const timeWidth = TIME_WIDTH * scale;
-  const spareWidth =
+  const availableWidth =
     width - 2 * (spacing.gutter + TABLE_PADDING) - timeWidth - VALUES_MIN_WIDTH * scale;
 
   const regularWidth = VERDICT_WIDTH_BY_LANGUAGE[useLanguage()] * scale;
-  if (spareWidth >= regularWidth)
+  if (availableWidth >= regularWidth)
     return { variant: 'regular', timeWidth, verdictWidth: regularWidth };
   const verdictWidth = COMPACT_VERDICT_WIDTH * scale;
-  return { variant: spareWidth >= verdictWidth ? 'compact' : 'wrapped', timeWidth, verdictWidth };
+  return {
+    variant: availableWidth >= verdictWidth ? 'compact' : 'wrapped',
+    timeWidth,
+    verdictWidth,
+  };
 }
