@@ -36,7 +36,7 @@ export function defineCollection<T extends StoredRecord>({
   listFilePaths = () => [],
 }: CollectionOptions<T>): CollectionDefinition<T> {
   const schemaVersion = migrations.length + 1;
-  // Compiled on first use, so that start-up pays only for the collections that it reads.
+  // Lazy, so that start-up compiles only the schemas of the collections that it reads.
   let compiledSchema: z.ZodType<T> | undefined;
 
   function migrateRecord(record: JsonObject, fromVersion: number): JsonObject {

@@ -70,7 +70,7 @@ export function AgroReportsScreen({ navigation }: ScreenProps<'AgroReports'>): R
           icon="magnify"
           title={t('noMatchTitle')}
           message={t('noMatchMessage')}
-          secondaryAction={{ label: t('clearSearch'), onPress: () => setQuery('') }}
+          action={{ label: t('clearSearch'), onPress: () => setQuery('') }}
         />
       </Screen>
     );

@@ -60,7 +60,7 @@ const agroReportSchema = z.object({
   ...conditionsSchema.shape,
   flightId: z.string(),
   additionalFlightIds: z.array(z.string()),
-  /** One for each linked flight. It stands in for a flight that is no longer in the logbook. */
+  /** One for each linked flight. It is the fallback for a flight that has been deleted. */
   flightSnapshots: z.array(flightSnapshotSchema).min(1),
   grower: z.string(),
   crop: z.string(),

@@ -106,7 +106,7 @@ export const agroStrings = defineStrings('agro', {
       'Conserva este registro al menos 3 años (Reglamento (CE) 1107/2009, artículo 67). En la UE los registros deben ser legibles por máquina (Reglamento (UE) 2023/564): guarda también la versión CSV.',
     signatureStatement: 'Los productos se han aplicado tal como consta en este informe.',
     applicatorSignature: 'Firma del aplicador',
-    growerSignature: 'Recibí del agricultor',
+    growerSignature: 'Recibido por el agricultor',
     createReport: 'Crear informe agro',
     createReportHint: 'Parcelas, dosis y condiciones en un PDF para el agricultor',
     draft: 'Borrador',
@@ -122,7 +122,7 @@ export const agroStrings = defineStrings('agro', {
     deleted: 'Informe eliminado',
     emptyTitle: 'Aún no hay informes agro',
     emptyMessage:
-      'Termina un vuelo Agro, o abre uno en tu diario, para anotar parcelas, dosis y condiciones para el agricultor.',
+      'Termina un vuelo Agro o abre uno de tu diario y anota las parcelas, dosis y condiciones para el agricultor.',
     openLogbook: 'Abrir diario',
     searchReports: 'Agricultor, cultivo o producto',
     noMatchTitle: 'Ningún informe coincide',

@@ -11,7 +11,7 @@ export const backupFileStrings = defineStrings('backupFile', {
     noBackupMessage: 'If you lose this phone, you could lose your logbook with it.',
     contentTitle: 'Everything in one file',
     contentText:
-      'All your records, settings, photos and flight logs, but no unsaved drafts. The file isn’t encrypted.',
+      'All your records, settings, photos and flight tracks, but no unsaved drafts. The file isn’t encrypted.',
     destinationTitle: 'Keep it off this phone',
     destinationText: 'Choose a cloud drive, or copy the file to a computer afterwards.',
     saveBackup: 'Save backup file',
@@ -62,21 +62,21 @@ export const backupFileStrings = defineStrings('backupFile', {
     noBackupMessage: 'Si pierdes este teléfono, podrías perder tu diario con él.',
     contentTitle: 'Todo en un archivo',
     contentText:
-      'Todos tus registros, ajustes, fotos y recorridos, salvo los borradores. El archivo no va cifrado.',
+      'Todos tus registros, ajustes, fotos y rutas, salvo los borradores. El archivo no va cifrado.',
     destinationTitle: 'Guárdalo fuera del teléfono',
     destinationText: 'Elige una unidad en la nube o copia después el archivo a un ordenador.',
     saveBackup: 'Guardar una copia',
     restore: 'Restaurar desde un archivo',
-    restoreHint: 'Añade a tu diario y no elimina nada',
+    restoreHint: 'Completa tu diario sin eliminar nada',
     'progress.saving': 'Guardando tu copia…',
     'progress.verifying': 'Comprobando el archivo…',
     'progress.restoring': 'Restaurando…',
     keepOpen: 'Mantén Hoverbook abierto hasta que termine.',
     savedTitle: 'Copia guardada',
     savedMessage: 'Está en la carpeta que has elegido.',
-    missingFiles_one: '1 foto o recorrido no está en este teléfono, así que no va en el archivo.',
+    missingFiles_one: '1 foto o ruta no está en este teléfono, así que no va en el archivo.',
     missingFiles_other:
-      '{{count}} fotos o recorridos no están en este teléfono, así que no van en el archivo.',
+      '{{count}} fotos o rutas no están en este teléfono, así que no van en el archivo.',
     unreadable_one: '1 registro del archivo no se puede leer ni restaurar.',
     unreadable_other: '{{count}} registros del archivo no se pueden leer ni restaurar.',
     restoreTitle: '¿Restaurar la copia del {{date}}?',
@@ -86,8 +86,7 @@ export const backupFileStrings = defineStrings('backupFile', {
       'Tiene {{count}} vuelos. Se conservan los cambios más recientes de este teléfono y vuelven los registros que eliminaste.',
     restoreConfirm: 'Restaurar',
     restoredTitle: 'Copia restaurada',
-    restoredMessage:
-      'Registros añadidos o actualizados: {{records}}. Fotos y recorridos: {{files}}.',
+    restoredMessage: 'Registros añadidos o actualizados: {{records}}. Fotos y rutas: {{files}}.',
     nothingRestored: 'Este teléfono ya tenía todos los registros del archivo.',
     saveFailedTitle: 'La copia no se ha guardado',
     saveFailed:
@@ -101,7 +100,7 @@ export const backupFileStrings = defineStrings('backupFile', {
     'problem.newer':
       'Esta copia es de una versión más reciente de Hoverbook. Actualiza antes la app. No se ha cambiado nada.',
     'problem.tooLarge':
-      'Un archivo de copia admite hasta 4 GB o 60.000 fotos y recorridos. Los tuyos superan ese límite.',
+      'Un archivo de copia admite hasta 4 GB o 60.000 fotos y rutas. Las tuyas superan ese límite.',
     'problem.flightInProgress':
       'Esta copia tiene un vuelo en curso y este teléfono también. Termina antes el tuyo. No se ha cambiado nada.',
   },

@@ -3,7 +3,7 @@ import { isoInstantSchema } from '@hoverbook/core/time';
 import { z } from 'zod';
 import { defineStoredValue } from '../../storage/stored-value';
 
-/** The only account that this logbook can be backed up to. It outlasts a sign-out. */
+/** The only account that this logbook can be backed up to. It persists after a sign-out. */
 export const logbookLinkValue = defineStoredValue({
   key: 'logbookLink',
   area: 'records',
@@ -41,7 +41,7 @@ export const syncStateValue = defineStoredValue({
   defaultValue: null,
 });
 
-/** Explains why backup is off, if the student did not simply turn it off. */
+/** Explains why backup is off, unless the student turned it off. */
 export const backupOffReasonValue = defineStoredValue({
   key: 'cloudBackupOffReason',
   area: 'account',

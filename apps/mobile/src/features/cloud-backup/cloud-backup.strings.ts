@@ -48,8 +48,8 @@ export const cloudBackupStrings = defineStrings('cloudBackup', {
     uploadedText:
       'Completed flights with their drones, checklists, assessments, agro reports and log summaries, your saved sites and your pilot profile.',
     localTitle: 'Stays on this phone',
-    localText: 'Photos and flight-log tracks. A backup file includes them.',
-    localTextWithMedia: 'Flight-log tracks. A backup file includes them. Photos are uploaded.',
+    localText: 'Photos and flight tracks. A backup file includes them.',
+    localTextWithMedia: 'Flight tracks. A backup file includes them. Photos are uploaded.',
     turnOn: 'Turn on backup',
     turnOnTitle_one: 'Back up 1 flight?',
     turnOnTitle_other: 'Back up {{count}} flights?',
@@ -83,7 +83,7 @@ export const cloudBackupStrings = defineStrings('cloudBackup', {
     signedOutMessage:
       'Inicia sesión en el campus para guardar una copia de tu diario en la nube. Sin cuenta, puedes guardar un archivo de copia.',
     otherAccountMessage:
-      'Otro alumno ya ha copiado el diario de este teléfono, y los diarios nunca se mezclan. Puedes usar el campus con normalidad. Para hacer copias en tu cuenta, elimina antes los datos locales.',
+      'El diario de este teléfono ya tiene copia en la cuenta de otro alumno, y los diarios nunca se mezclan. Puedes usar el campus con normalidad. Para hacer copias en tu cuenta, elimina antes los datos locales.',
     'notice.offline':
       'No tienes conexión. Tu diario está a salvo en este teléfono y se copiará más tarde.',
     'notice.retrying':
@@ -114,17 +114,17 @@ export const cloudBackupStrings = defineStrings('cloudBackup', {
     uploadedText:
       'Los vuelos terminados con sus drones, listas, evaluaciones, informes agro y resúmenes de registros, tus lugares guardados y tu perfil de piloto.',
     localTitle: 'Se queda en el teléfono',
-    localText: 'Las fotos y los recorridos de vuelo. Un archivo de copia sí los incluye.',
+    localText: 'Las fotos y las rutas de vuelo. Un archivo de copia sí las incluye.',
     localTextWithMedia:
-      'Los recorridos de vuelo. Un archivo de copia sí los incluye. Las fotos se suben.',
+      'Las rutas de vuelo. Un archivo de copia sí las incluye. Las fotos se suben.',
     turnOn: 'Activar la copia',
-    turnOnTitle_one: '¿Copiar 1 vuelo?',
-    turnOnTitle_other: '¿Copiar {{count}} vuelos?',
+    turnOnTitle_one: '¿Copiar 1 vuelo a la nube?',
+    turnOnTitle_other: '¿Copiar {{count}} vuelos a la nube?',
     turnOnMessage:
       'El diario de este teléfono quedará vinculado a la cuenta de {{name}}. Los vuelos que ya estén en esa copia se añadirán aquí.',
     turnOnConfirm: 'Activar',
     turnOnFailed: 'No se ha podido activar la copia. Comprueba tu conexión e inténtalo de nuevo.',
-    backUpNow: 'Copiar ahora',
+    backUpNow: 'Hacer copia ahora',
     turnOff: 'Desactivar la copia',
     deleteBackup: 'Eliminar la copia en la nube',
     deleting: 'Eliminando…',

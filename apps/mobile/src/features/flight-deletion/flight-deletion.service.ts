@@ -8,8 +8,8 @@ import { ATTACHMENT_COLLECTIONS } from '../record-catalog/flight-attachments';
 
 /**
  * Deletes a flight with its photos, logs and checklist runs. Agro reports are legal records and
- * assessments are reusable, so both stay. The flight goes last: after an interruption it is still
- * listed, and deleting it again completes the work.
+ * assessments are reusable, so both stay. The flight is removed last: after an interruption it is
+ * still listed, and deleting it again completes the work.
  */
 export async function deleteFlight(
   database: Database,

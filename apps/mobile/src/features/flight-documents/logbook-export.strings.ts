@@ -36,8 +36,8 @@ export const logbookExportStrings = defineStrings('logbookExport', {
     tooManyFlightsMessage:
       'A PDF holds up to {{limit}} flights. Choose a shorter period, or share the CSV.',
     formatsHint: 'The PDF is ready to print and sign. The CSV opens in a spreadsheet.',
-    unreadableFlights_one: '1 flight record couldn’t be read and isn’t included.',
-    unreadableFlights_other: '{{count}} flight records couldn’t be read and aren’t included.',
+    unreadableFlights_one: '1 flight couldn’t be read and isn’t included.',
+    unreadableFlights_other: '{{count}} flights couldn’t be read and aren’t included.',
   },
   es: {
     screenTitle: 'Exportar diario',
@@ -75,8 +75,7 @@ export const logbookExportStrings = defineStrings('logbookExport', {
     tooManyFlightsMessage:
       'En un PDF caben hasta {{limit}} vuelos. Elige un periodo más corto o comparte el CSV.',
     formatsHint: 'El PDF está listo para imprimir y firmar. El CSV se abre en una hoja de cálculo.',
-    unreadableFlights_one: 'No se ha podido leer 1 registro de vuelo y no está incluido.',
-    unreadableFlights_other:
-      'No se han podido leer {{count}} registros de vuelo y no están incluidos.',
+    unreadableFlights_one: 'No se ha podido leer 1 vuelo y no está incluido.',
+    unreadableFlights_other: 'No se han podido leer {{count}} vuelos y no están incluidos.',
   },
 });

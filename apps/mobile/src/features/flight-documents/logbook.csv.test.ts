@@ -46,7 +46,7 @@ describe('the logbook CSV', () => {
     const rows = buildLogbookCsvRows(input, TEST_FORMATTERS.en);
 
     expect(parseCsvRecords(serializeCsv(rows, 'en')).at(-1)).toMatchObject({
-      Date: '1 flight record couldn’t be read and isn’t included.',
+      Date: '1 flight couldn’t be read and isn’t included.',
       'Duration (min)': '',
     });
   });

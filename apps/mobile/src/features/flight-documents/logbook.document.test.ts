@@ -145,11 +145,11 @@ describe('a Spanish logbook with the longest texts', () => {
 });
 
 describe('buildLogbookDocument', () => {
-  it('states how many flight records are unreadable', () => {
+  it('states how many flights are unreadable', () => {
     const input = { ...buildLogbookInput({ flights: [buildFlight()] }), unreadableFlightCount: 2 };
 
     expect(buildLogbookDocument(input, TEST_FORMATTERS.en).blocks).toContainEqual(
-      expect.objectContaining({ text: '2 flight records couldn’t be read and aren’t included.' }),
+      expect.objectContaining({ text: '2 flights couldn’t be read and aren’t included.' }),
     );
   });
 });

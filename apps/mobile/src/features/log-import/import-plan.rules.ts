@@ -40,7 +40,7 @@ interface ImportContext {
   defaultDroneId: string | undefined;
   /** The flight from which the import was opened. */
   defaultFlightId: string | undefined;
-  /** Stands in for the start of a file without a clock until the pilot enters it. */
+  /** The start of a file without a clock, until the pilot enters one. */
   defaultStartMs: number;
   hasSamplesFile: (samplesPath: string) => boolean;
 }
@@ -60,7 +60,7 @@ export interface PlannedImport {
   pendingInput: 'start' | 'drone' | null;
 }
 
-type Placement = Pick<PlannedImport, 'action' | 'log'>;
+type Resolution = Pick<PlannedImport, 'action' | 'log'>;
 
 /** Formats that identify the aircraft come first, so that the others can join their flights. */
 const FORMAT_ORDER = ['binary', 'encrypted', 'csv', 'srt'];
@@ -79,16 +79,16 @@ function findFlight(flightId: string | undefined, context: ImportContext): Fligh
   return context.flights.find(({ id }) => id === flightId);
 }
 
-function placeRepeatedLog(savedLog: LogInput, log: LogInput, context: ImportContext): Placement {
+function resolveRepeatedLog(savedLog: LogInput, log: LogInput, context: ImportContext): Resolution {
   return log.samplesPath !== null && (!hasTrack(savedLog, context) || isMoreComplete(log, savedLog))
     ? { action: 'add_track', log: mergeTrack(savedLog, log) }
     : { action: 'duplicate', log: savedLog };
 }
 
 /** Returns `undefined` if no other log records the flight at the time of `log`. */
-function placeByTime(log: LogInput, context: ImportContext): Placement | undefined {
+function resolveLogByTime(log: LogInput, context: ImportContext): Resolution | undefined {
   const savedLog = findSameRecording(context.logs, log);
-  if (savedLog) return placeRepeatedLog(savedLog, log, context);
+  if (savedLog) return resolveRepeatedLog(savedLog, log, context);
 
   const concurrentLog = findConcurrentLog(context.logs, log);
   if (!concurrentLog) return undefined;
@@ -139,11 +139,11 @@ function getStartMs(
   );
 }
 
-function placeCandidate(
+function resolveCandidate(
   candidate: LogCandidate,
   choice: ImportChoice,
   context: ImportContext,
-): Placement {
+): Resolution {
   const { content, newFlightId } = candidate;
   const startMs = getStartMs(candidate, choice, context);
   const log = {
@@ -155,10 +155,10 @@ function placeCandidate(
   if (!choice.isDistinct) {
     const identicalLog =
       candidate.clockZone !== 'utc' && context.logs.find((other) => hasSameContent(other, log));
-    if (identicalLog) return placeRepeatedLog(identicalLog, log, context);
-    const placement = startMs === null ? undefined : placeByTime(log, context);
-    const isOverridden = placement?.action === 'link_flight' && choice.flightId !== undefined;
-    if (placement && !isOverridden) return placement;
+    if (identicalLog) return resolveRepeatedLog(identicalLog, log, context);
+    const resolution = startMs === null ? undefined : resolveLogByTime(log, context);
+    const isOverridden = resolution?.action === 'link_flight' && choice.flightId !== undefined;
+    if (resolution && !isOverridden) return resolution;
   }
   const flight = findFlight(
     choice.flightId ?? context.defaultFlightId ?? suggestFlight(log, context)?.id,
@@ -174,7 +174,7 @@ function planCandidate(
   choice: ImportChoice,
   context: ImportContext,
 ): PlannedImport {
-  const { action, log } = placeCandidate(candidate, choice, context);
+  const { action, log } = resolveCandidate(candidate, choice, context);
   const flight =
     findFlight(log.flightId, context) ??
     createFlightFromLog(log, choice.droneId ?? suggestDroneId(candidate, context) ?? '', candidate);

@@ -4,9 +4,11 @@ import { createTranslator } from '../../i18n/strings';
 import type { LogContent } from './log-candidate.rules';
 import { logStrings } from './log-import.strings';
 
-/** A line breaks between the details, not inside one. */
+/** Uses no-break spaces, so that a line breaks only after a separator. */
 export function joinDetails(details: readonly (string | false)[]): string {
-  return details.flatMap((detail) => (detail ? detail.replaceAll(' ', '\u00a0') : [])).join(' · ');
+  return details
+    .flatMap((detail) => (detail ? detail.replaceAll(' ', '\u00a0') : []))
+    .join('\u00a0· ');
 }
 
 /** Rounds up like the logbook, but shows a recording of under a minute in seconds. */

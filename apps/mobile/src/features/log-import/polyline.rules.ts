@@ -40,7 +40,7 @@ function measureSpan(points: readonly Point[], startIndex: number, endIndex: num
 
 /**
  * Douglas-Peucker with a point budget: adds the point with the largest error until the error is
- * within `tolerance` or `maxPointCount` is reached, so corners outlast straight legs.
+ * within `tolerance` or `maxPointCount` is reached, so corners take priority.
  */
 export function simplifyPolyline<T extends Point>(
   points: readonly T[],

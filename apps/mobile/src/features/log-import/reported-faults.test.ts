@@ -14,7 +14,7 @@ import {
 import { createLogImporter, readTestFiles, SIMULATED_DRONE } from '../../../test/log-importer';
 import { createReplay } from './replay/replay.rules';
 
-// Each numbered test covers a fault that users have reported in other drone-log importers.
+// Each test covers a fault that users have reported in other drone-log importers.
 
 const flight = simulateFlight();
 const otherDrone = buildDrone({ id: 'other-drone', serialNumber: 'OTHERSERIAL00002' });
@@ -32,29 +32,29 @@ function calculateBoundsHeightDeg(bytes: Uint8Array) {
 }
 
 describe('on generated files', () => {
-  it('1: excludes near-zero positions from the map bounds', () => {
+  it('excludes near-zero positions from the map bounds', () => {
     expect(
       calculateBoundsHeightDeg(encodeWithFirstSample({ lat: -1.4e-9, lon: 2e-9 })),
     ).toBeLessThan(0.01);
   });
 
-  it('2: discards a stated distance that the speed and duration rule out', () => {
+  it('discards a stated distance that the speed and duration rule out', () => {
     const bytes = encodeBinaryLog(flight, { version: 14, statedDistanceM: 12_000_000 });
 
     expect(inspectLog(bytes).distanceM).toBeNull();
   });
 
-  it('3: measures the duration from the first flight time', () => {
+  it('measures the duration from the first flight time', () => {
     expect(inspectLog(encodeBinaryLog({ ...flight, flightTimeOffsetS: 1500 })).durationS).toBe(60);
   });
 
-  it('4: starts the samples of a consecutive flight at 0', () => {
+  it('starts the samples of a consecutive flight at 0', () => {
     expect(inspectLog(encodeBinaryLog({ ...flight, flightTimeOffsetS: 300 })).samples[0]?.t).toBe(
       0,
     );
   });
 
-  it('5: takes the start from the content and the zone from the site, not from the name', async () => {
+  it('takes the start from the content and the zone from the site, not from the name', async () => {
     const file = createLogFile(
       encodeBinaryLog(flight),
       'DJIFlightRecord_2027-02-15_[16-21-00].txt',
@@ -65,7 +65,7 @@ describe('on generated files', () => {
     ]);
   });
 
-  it('6: counts a flight once when two apps recorded it', async () => {
+  it('counts a flight once when two apps recorded it', async () => {
     const importer = createLogImporter();
     await importer.importFiles([encodeBinaryLog(flight)]);
 
@@ -76,7 +76,7 @@ describe('on generated files', () => {
     expect(importer.listFlights()).toHaveLength(1);
   });
 
-  it('7: matches a normalized serial number in every format', async () => {
+  it('matches a normalized serial number in every format', async () => {
     const drones = [otherDrone, buildDrone({ serialNumber: ' testserial-000001-0001' })];
     const laterFlight = { ...flight, startAt: '2027-02-15T16:00:00.000Z' };
 
@@ -88,7 +88,7 @@ describe('on generated files', () => {
     expect(plans.map((plan) => plan.flight.droneId)).toEqual(['drone', 'drone']);
   });
 
-  it('8: matches a 16-character serial number as a prefix', async () => {
+  it('matches a 16-character serial number as a prefix', async () => {
     const importer = createLogImporter({ drones: [otherDrone, { ...SIMULATED_DRONE, model: '' }] });
 
     const [plan] = await importer.planFiles([encodeBinaryLog(flight, { version: 14 })]);
@@ -96,7 +96,7 @@ describe('on generated files', () => {
     expect(plan?.flight.droneId).toBe('drone');
   });
 
-  it('9: imports the summary of an encrypted record', async () => {
+  it('imports the summary of an encrypted record', async () => {
     const importer = createLogImporter();
 
     await importer.importFiles([encodeBinaryLog(flight, { version: 14 })]);
@@ -106,7 +106,7 @@ describe('on generated files', () => {
     ]);
   });
 
-  it('10: ends with a result for every file', async () => {
+  it('ends with a result for every file', async () => {
     const unknownModel = createLogFile(
       encodeBinaryLog({ ...flight, productType: 251 }, { version: 14 }),
     );
@@ -121,14 +121,14 @@ describe('on generated files', () => {
     ]);
   });
 
-  it('11: drops an out-of-range position and keeps its sample', () => {
+  it('drops an out-of-range position and keeps its sample', () => {
     expect(inspectLog(encodeWithFirstSample({ lat: -5.8e148 }))).toMatchObject({
       sampleCount: 601,
       gpsSampleCount: 600,
     });
   });
 
-  it('12: represents a value that is not reported yet as missing', () => {
+  it('represents a value that is not reported yet as missing', () => {
     const csv = encodeCsvLog(flight).replace('0.0000,0.0000,8.0,98', ',,8.0,0');
 
     expect(inspectLog(csv).samples[0]).toMatchObject({
@@ -138,7 +138,7 @@ describe('on generated files', () => {
     });
   });
 
-  it('13: rejects a 97 MB .DAT file from its first bytes', async () => {
+  it('rejects a 97 MB .DAT file from its first bytes', async () => {
     const file = {
       ...createLogFile('BUILD Jan 1', 'FLY001.DAT'),
       sizeBytes: 97e6,
@@ -151,7 +151,7 @@ describe('on generated files', () => {
     expect(file.readBytes).not.toHaveBeenCalled();
   });
 
-  it('14: keeps the other cues when one is incomplete', () => {
+  it('keeps the other cues when one is incomplete', () => {
     const subtitles = encodeSrtLog(flight, 'legacy').replace(/GPS.*/, '');
 
     expect(inspectLog(subtitles)).toMatchObject({ sampleCount: 601, gpsSampleCount: 600 });
@@ -172,7 +172,7 @@ describeWithCorpus('on real files', () => {
     }));
   }
 
-  it('1: bounds a track that loses its fix to the site', () => {
+  it('bounds a track that loses its fix to the site', () => {
     for (const { bytes } of findCorpusFiles(
       (file) => file.gpsSampleCount && file.gpsSampleCount !== file.sampleCount,
     )) {
@@ -180,13 +180,13 @@ describeWithCorpus('on real files', () => {
     }
   });
 
-  it('2: reports no implausible distance for an encrypted record', () => {
+  it('reports no implausible distance for an encrypted record', () => {
     for (const { bytes } of findCorpusFiles((file) => file.encrypted)) {
       expect(inspectLog(bytes).distanceM ?? 0).toBeLessThan(2000);
     }
   });
 
-  it('6: keeps one log with a track for each pair of formats, in either order', async () => {
+  it('keeps one log with a track for each pair of formats, in either order', async () => {
     for (const { bytes, expected } of findCorpusFiles((file) => file.sameFlightAs)) {
       const importer = createLogImporter();
       await importer.importFiles([bytes], { droneId: 'drone' });
@@ -200,7 +200,7 @@ describeWithCorpus('on real files', () => {
     }
   });
 
-  it('9: saves every binary record as its own flight, encrypted or not', async () => {
+  it('saves every binary record as its own flight, encrypted or not', async () => {
     const importer = createLogImporter();
     const records = findCorpusFiles((file) => file.kind === 'dji-binary').map(({ bytes }) => bytes);
 

@@ -33,7 +33,7 @@ export function PrivacyScreen(): ReactNode {
               {t(`${name}.title`)}
             </Text>
           </Row>
-          <Text variant="callout" color="secondary">
+          <Text variant="callout" weight="regular" color="secondary">
             {t(`${name}.text`)}
           </Text>
         </Card>

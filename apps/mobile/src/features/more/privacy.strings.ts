@@ -42,7 +42,7 @@ export const privacyStrings = defineStrings('privacy', {
       'Si inicias sesión, tu usuario y tu contraseña llegan al campus a través del servidor de la escuela. La contraseña nunca se guarda. Tus cursos y tu progreso se guardan en el proyecto de Firebase de la escuela.',
     'cloudBackup.title': 'Copia en la nube',
     'cloudBackup.text':
-      'Solo si la activas, los registros de tu diario van al proyecto de Firebase de la escuela. Las fotos y los recorridos, no.',
+      'Solo si la activas, los registros de tu diario van al proyecto de Firebase de la escuela. Las fotos y las rutas, no.',
     'files.title': 'Archivos y copias del teléfono',
     'files.text':
       'Los informes, las imágenes y los archivos de copia solo van adonde tú los envíes. La copia de seguridad del propio teléfono puede incluir los datos de Hoverbook.',

@@ -1,4 +1,4 @@
-import { Badge, ListRow } from '@hoverbook/ui';
+import { Badge, ListRow, Text } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -15,18 +15,31 @@ function useJobSubtitle({ flightSnapshots, product }: AgroReport | AgroDraft): s
   return [formatter.formatDate(startAt, timeZone), product].filter(Boolean).join(' · ');
 }
 
+/** A product name can be long, and the `subtitle` of a `ListRow` is never truncated. */
+function JobSubtitle({ text }: { text: string }): ReactNode {
+  return (
+    <Text variant="caption" color="tertiary" numberOfLines={2}>
+      {text}
+    </Text>
+  );
+}
+
 export function ReportRow({ report }: { report: AgroReport }): ReactNode {
   const formatter = useFormatter();
   const navigation = useAppNavigation();
+  const subtitle = useJobSubtitle(report);
+  const area = formatArea(summarizeApplication(report).areaHa, formatter);
   return (
     <ListRow
       icon="sprout"
       tone="success"
       title={report.grower}
-      subtitle={useJobSubtitle(report)}
-      value={formatArea(summarizeApplication(report).areaHa, formatter)}
+      value={area}
+      aria-label={[report.grower, subtitle, area].join(', ')}
       onPress={() => navigation.navigate('AgroReport', { reportId: report.id })}
-    />
+    >
+      <JobSubtitle text={subtitle} />
+    </ListRow>
   );
 }
 
@@ -40,10 +53,11 @@ export function DraftRow({ draft }: { draft: AgroDraft }): ReactNode {
       icon="pencil-outline"
       tone="warning"
       title={title}
-      subtitle={subtitle}
       aria-label={[title, subtitle, t('draft')].join(', ')}
       trailing={<Badge label={t('draft')} tone="warning" />}
       onPress={() => navigation.navigate('AgroReport', { reportId: draft.reportId })}
-    />
+    >
+      <JobSubtitle text={subtitle} />
+    </ListRow>
   );
 }

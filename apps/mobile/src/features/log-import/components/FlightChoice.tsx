@@ -21,12 +21,11 @@ export function FlightChoice({ plan, onChoose }: PlanEditorProps): ReactNode {
   const isNew = plan.action === 'create_flight';
 
   const getName = (flight: FlightInput): string => flight.placeName || tFlight('unknownLocation');
-  const describeFlight = (flight: FlightInput): string =>
-    joinDetails([
-      formatter.formatDateTime(flight.startAt, flight.timeZone),
-      flight.status === 'completed' && formatter.formatDuration(flight.durationMin),
-      droneById.get(flight.droneId)?.name ?? false,
-    ]);
+  const listDetails = (flight: FlightInput): (string | false)[] => [
+    formatter.formatDateTime(flight.startAt, flight.timeZone),
+    flight.status === 'completed' && formatter.formatDuration(flight.durationMin),
+    droneById.get(flight.droneId)?.name ?? false,
+  ];
 
   function listOptions(): Option<string>[] {
     const otherFlights = plan.linkableFlights.filter(({ id }) => id !== newFlightId);
@@ -41,7 +40,7 @@ export function FlightChoice({ plan, onChoose }: PlanEditorProps): ReactNode {
         label: getName(flight),
         description: joinDetails([
           isOverlapping(flight, plan.log) && t('overlapping'),
-          describeFlight(flight),
+          ...listDetails(flight),
         ]),
         icon: 'link-variant',
       })),
@@ -53,7 +52,7 @@ export function FlightChoice({ plan, onChoose }: PlanEditorProps): ReactNode {
       <ListRow
         icon={isNew ? 'notebook-plus-outline' : 'link-variant'}
         title={isNew ? t('newFlight') : t('linkedFlight', { name: getName(plan.flight) })}
-        subtitle={isNew ? t('newFlightHint') : describeFlight(plan.flight)}
+        subtitle={isNew ? t('newFlightHint') : joinDetails(listDetails(plan.flight))}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

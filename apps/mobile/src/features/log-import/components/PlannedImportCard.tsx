@@ -89,12 +89,12 @@ export function PlannedImportCard({
         }
       />
       <Stack gap="xxs">
-        <Text variant="callout" weight="medium">
+        <Text variant="callout">
           {plan.startMs === null
             ? t('unknownStart')
             : formatLogStart(plan.startMs, timeZone, formatter)}
         </Text>
-        <Text variant="callout" color="secondary">
+        <Text variant="callout" weight="regular" color="secondary">
           {describeLogFigures(content, formatter)}
         </Text>
       </Stack>

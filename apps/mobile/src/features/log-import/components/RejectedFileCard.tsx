@@ -28,7 +28,7 @@ export function RejectedFileCard({ file }: { file: RejectedFile }): ReactNode {
         fileName={fileName}
         leading={<IconTile icon="file-alert-outline" tone="danger" />}
       />
-      <Text variant="callout" color="secondary">
+      <Text variant="callout" weight="regular" color="secondary">
         {t(reason, {
           ...details,
           value: details.value?.slice(0, MAX_QUOTED_LENGTH) ?? '',

@@ -36,7 +36,7 @@ function createMaskLookup(): MaskLookup {
 
 let cachedMaskLookup: MaskLookup | undefined;
 
-/** Builds the tables on first use, so that app start-up does not pay for them. */
+/** Builds the tables on first use, so that they add nothing to the start-up time. */
 export function getMaskLookup(): MaskLookup {
   return (cachedMaskLookup ??= createMaskLookup());
 }

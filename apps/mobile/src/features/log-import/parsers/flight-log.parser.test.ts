@@ -98,13 +98,16 @@ describe('damaged input', () => {
     },
   );
 
-  it.each(originals.slice(0, 4))('survives the inversion of each byte of %s', (_name, original) => {
-    const statuses = Array.from(original, (byte, index) =>
-      getImportStatus(original.with(index, ~byte)),
-    );
+  it.each(originals.slice(0, 4))(
+    'parses or rejects %s with any one byte inverted',
+    (_name, original) => {
+      const statuses = Array.from(original, (byte, index) =>
+        getImportStatus(original.with(index, ~byte)),
+      );
 
-    expect(new Set(statuses)).toEqual(new Set(['valid', 'rejected']));
-  });
+      expect(new Set(statuses)).toEqual(new Set(['valid', 'rejected']));
+    },
+  );
 
   it.each(originals)(
     'terminates when a long run of one byte follows half of %s',

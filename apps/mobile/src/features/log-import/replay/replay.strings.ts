@@ -67,7 +67,7 @@ export const replayStrings = defineStrings('replay', {
     removeMessage: 'Se quitan su ruta y sus cifras. El vuelo sigue en tu diario.',
     removeMissingMessage:
       'Con la copia en la nube activada, su ruta también se elimina del dispositivo que la tiene. El vuelo sigue en tu diario.',
-    removed: 'Registro de vuelo quitado',
+    removed: 'Se ha quitado el registro de vuelo',
     emptyTitle: 'Este archivo no tiene ruta',
     emptyMessage:
       'Solo contiene el resumen. Añade una copia completa, una exportación CSV o el archivo .SRT de su vídeo.',

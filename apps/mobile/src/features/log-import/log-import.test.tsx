@@ -83,7 +83,7 @@ describe('import', () => {
     expect(await screen.findByRole('button', { name: 'Save to logbook' })).toBeEnabled();
   });
 
-  it('invents no weather limits for a model without a preset', async () => {
+  it('requires weather limits for a model without a preset', async () => {
     const app = await renderImportScreen({ seed: undefined });
     await chooseLogFiles(app, { 'a.txt': encodeBinaryLog({ ...flight, productType: 26 }) });
 
@@ -109,7 +109,7 @@ describe('import', () => {
     expect(listFlights(app)).toMatchObject([{ startAt: '2027-02-15T17:21:17.000Z' }]);
   });
 
-  it('keeps the file for another try after a failed save', async () => {
+  it('keeps the file for a retry after a failed save', async () => {
     const app = await renderImportScreen({ modes: { storage: 'failing' } });
     await chooseLogFiles(app, { 'a.txt': record });
     await pressButton('Save to logbook');
@@ -180,9 +180,14 @@ describe('replay', () => {
     expect(screen.queryByText(/highest/)).not.toBeOnTheScreen();
   });
 
-  it('explains an encrypted record and replays it once its CSV export is added', async () => {
-    const app = await importAndOpenReplay(encodeBinaryLog(flight, { version: 14 }));
+  it('explains why an encrypted record has no replay', async () => {
+    await importAndOpenReplay(encodeBinaryLog(flight, { version: 14 }));
+
     expect(screen.getByText('DJI encrypts this track')).toBeOnTheScreen();
+  });
+
+  it('replays an encrypted record once its CSV export is added', async () => {
+    const app = await importAndOpenReplay(encodeBinaryLog(flight, { version: 14 }));
 
     await pressButton('Add the track');
     await chooseLogFiles(app, { 'a.csv': encodeCsvLog(flight) });
