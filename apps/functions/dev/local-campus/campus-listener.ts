@@ -1,5 +1,6 @@
-import type { RequestListener, ServerResponse } from 'node:http';
+import type { RequestListener } from 'node:http';
 import { text } from 'node:stream/consumers';
+import { sendByteRange } from '../range-response';
 
 export interface CampusRequest {
   baseUrl: string;
@@ -15,19 +16,6 @@ export type CampusResponse =
 
 export type CampusResponder = (request: CampusRequest) => CampusResponse | Promise<CampusResponse>;
 
-function sendBytes(response: ServerResponse, bytes: Uint8Array, rangeHeader: string): void {
-  const range = /^bytes=(\d+)-(\d+)?$/.exec(rangeHeader);
-  if (!range) {
-    response.end(bytes);
-    return;
-  }
-  const firstIndex = Number(range[1]);
-  const lastIndex = Math.min(Number(range[2] ?? Infinity), bytes.length - 1);
-  response.statusCode = 206;
-  response.setHeader('Content-Range', `bytes ${firstIndex}-${lastIndex}/${bytes.length}`);
-  response.end(bytes.subarray(firstIndex, lastIndex + 1));
-}
-
 /** Serves `createResponse` over HTTP, with range requests, and with CORS for the browser preview. */
 export function createCampusListener(createResponse: CampusResponder): RequestListener {
   return async (request, response) => {
@@ -40,8 +28,8 @@ export function createCampusListener(createResponse: CampusResponder): RequestLi
     if ('json' in result) {
       response.setHeader('Content-Type', 'application/json').end(JSON.stringify(result.json));
     } else if ('bytes' in result) {
-      response.setHeader('Content-Type', result.contentType).setHeader('Accept-Ranges', 'bytes');
-      sendBytes(response, result.bytes, request.headers.range ?? '');
+      response.setHeader('Content-Type', result.contentType);
+      sendByteRange(response, result.bytes, request.headers.range);
     } else {
       response.writeHead(result.status, result.headers).end();
     }
