@@ -27,7 +27,7 @@ function readSessionAfterRestart() {
   return createTestDatabase({ storage }).getValue(sessionValue).get();
 }
 
-function findCampusData() {
+function getCampusDataPresence() {
   return {
     storedValue: storage.account.getString('courses') !== undefined,
     file: context.files.exists('account/certificate.pdf'),
@@ -93,7 +93,7 @@ describe('with a session and campus data', () => {
   it('removes the session, the credential and the campus data at sign-out', async () => {
     await signOut(context);
 
-    expect([readSessionAfterRestart(), keychain.getAllKeys(), findCampusData()]).toEqual([
+    expect([readSessionAfterRestart(), keychain.getAllKeys(), getCampusDataPresence()]).toEqual([
       null,
       [],
       NO_CAMPUS_DATA,
@@ -150,7 +150,7 @@ describe('with a session and campus data', () => {
 
     await signIn(context, account);
 
-    expect(findCampusData()).toEqual(expectedData);
+    expect(getCampusDataPresence()).toEqual(expectedData);
   });
 
   it('rejects a result that arrives after sign-out', async () => {

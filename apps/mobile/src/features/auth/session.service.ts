@@ -18,7 +18,7 @@ async function removeAccountData({ database, files, queryClient }: SessionContex
   await files.remove(ACCOUNT_DIRECTORY);
 }
 
-/** The same student keeps the content of an expired session. Another student starts empty. */
+/** Keeps the account data of an expired session only if the new session has the same `userId`. */
 export async function signIn(context: SessionContext, credentials: Credentials): Promise<void> {
   const storedSession = context.database.getValue(sessionValue);
   const session = await context.auth.signIn(credentials);

@@ -74,8 +74,8 @@ describe('sign-in', () => {
   });
 });
 
-describe('courses', () => {
-  it('open the next live class', async () => {
+describe('the signed-in campus', () => {
+  it('opens the next live class', async () => {
     const app = await renderSignedIn(CAMPUS_TAB);
 
     await pressButton('Join');
@@ -83,13 +83,13 @@ describe('courses', () => {
     expect(app.device.openedUrls).toEqual(['https://meet.example.com/class-214']);
   });
 
-  it('show why a lesson is locked', async () => {
+  it('shows why a lesson is locked', async () => {
     await renderSignedIn({ name: 'Course', params: { courseId: '2' } });
 
     expect(screen.getByText(/Reading a METAR is marked complete/)).toBeOnTheScreen();
   });
 
-  it('advance when a lesson is completed', async () => {
+  it('updates the course progress when a lesson is completed', async () => {
     const app = await renderSignedIn(createLessonRoute('303'));
 
     await pressButton('Mark as complete');
@@ -98,7 +98,7 @@ describe('courses', () => {
     expect(await screen.findByText('37 %')).toBeOnTheScreen();
   });
 
-  it('leave a lesson incomplete when the campus fails', async () => {
+  it('keeps a lesson incomplete when the request fails', async () => {
     await renderSignedIn(createLessonRoute('303'), { modes: { campus: 'failing' } });
 
     await pressButton('Mark as complete');
@@ -107,7 +107,7 @@ describe('courses', () => {
     expect(screen.getByRole('button', { name: 'Mark as complete' })).toBeEnabled();
   });
 
-  it('open a quiz on the campus', async () => {
+  it('opens a quiz on the campus website', async () => {
     const app = await renderSignedIn(createLessonRoute('213'));
 
     await pressButton('Open on the campus');
@@ -115,7 +115,7 @@ describe('courses', () => {
     expect(app.device.openedUrls).toEqual(['https://campus.example.com/mod/view.php?id=213']);
   });
 
-  it('offer the campus for a document that fails to download', async () => {
+  it('links to the website for a document that fails to download', async () => {
     const route = { name: 'LessonDocument', params: { lessonId: '208' } };
     const app = await renderSignedIn(route, { modes: { campus: 'failing' } });
 
@@ -124,7 +124,7 @@ describe('courses', () => {
     expect(app.device.openedUrls).toEqual(['https://campus.example.com/mod/view.php?id=208']);
   });
 
-  it('keep an opened image offline', async () => {
+  it('shows a cached image offline', async () => {
     const app = await renderSignedIn(createLessonRoute('203'));
     await screen.findByLabelText(/away from people$/);
 
@@ -134,7 +134,7 @@ describe('courses', () => {
     expect(await screen.findByLabelText(/away from people$/)).toBeOnTheScreen();
   });
 
-  it('share an opened certificate offline', async () => {
+  it('shares a cached certificate offline', async () => {
     const route = { name: 'Certificate', params: { certificateId: '216' } };
     const app = await renderSignedIn(route);
     await screen.findByRole('button', { name: 'Share' });
@@ -193,7 +193,7 @@ describe('an interactive video', () => {
     expect(await screen.findByText('00:03 / 00:30')).toBeOnTheScreen();
   });
 
-  it('sends a refused result again on request', async () => {
+  it('retries a rejected submission on request', async () => {
     const app = await renderSignedIn(route, { loadSample: loadLastQuestionSample });
     await userEvent.press(await screen.findByRole('checkbox', { name: /^Keep clear/ }));
     await pressButton('Check answer');

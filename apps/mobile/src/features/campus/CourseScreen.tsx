@@ -22,7 +22,7 @@ import { campusStrings } from './campus.strings';
 import { LiveClassCard } from './components/LiveClassCard';
 import { ModuleSection } from './components/ModuleSection';
 import { SyncNotice } from './components/SyncNotice';
-import { findContinueLesson, listCourseLessons, listLessons } from './course.rules';
+import { findFirstPendingLesson, listCourseLessons, listLessons } from './course.rules';
 import { useOpenCampusPage } from './useCampusActions';
 import { useCampusSync } from './useCampusSync';
 
@@ -38,7 +38,7 @@ export function CourseScreen({ route }: ScreenProps<'Course'>): ReactNode {
   if (!content || !course) return <MissingRecordScreen title={t('course')} />;
 
   const lessons = listCourseLessons(content, course.id);
-  const continueLesson = findContinueLesson(lessons);
+  const pendingLesson = findFirstPendingLesson(lessons);
   const trackedLessons = lessons.filter((lesson) => lesson.completion !== 'none');
   const doneCount = trackedLessons.filter((lesson) => lesson.done).length;
 
@@ -54,10 +54,10 @@ export function CourseScreen({ route }: ScreenProps<'Course'>): ReactNode {
         />
       }
       footer={
-        continueLesson && (
+        pendingLesson && (
           <Button
             label={tCommon('continue')}
-            onPress={() => navigation.navigate('Lesson', { lessonId: continueLesson.id })}
+            onPress={() => navigation.navigate('Lesson', { lessonId: pendingLesson.id })}
           />
         )
       }

@@ -1,7 +1,7 @@
 import { SampleCampus } from '../../../../functions/dev/sample-campus/sample-campus';
 import {
   canCompleteLesson,
-  findContinueLesson,
+  findFirstPendingLesson,
   findNextLesson,
   findNextLiveClass,
   listDueLessons,
@@ -10,8 +10,8 @@ import {
 const content = new SampleCampus(Date.parse('2027-02-16T08:41:00Z')).getContent();
 const getLesson = (lessonId) => content.lessons.find(({ id }) => id === lessonId);
 
-describe('findContinueLesson', () => {
-  it('skips done, untracked, locked and handed-in lessons', () => {
+describe('findFirstPendingLesson', () => {
+  it('skips done, untracked, locked and submitted lessons', () => {
     const lessons = [
       getLesson('202'),
       getLesson('212'),
@@ -20,12 +20,12 @@ describe('findContinueLesson', () => {
       getLesson('303'),
     ];
 
-    expect(findContinueLesson(lessons).id).toBe('303');
+    expect(findFirstPendingLesson(lessons).id).toBe('303');
   });
 });
 
 describe('findNextLesson', () => {
-  it('does not lead to a locked lesson', () => {
+  it('returns undefined when only a locked lesson follows', () => {
     expect(findNextLesson(content, getLesson('308'))).toBeUndefined();
   });
 });
@@ -38,10 +38,10 @@ describe('listDueLessons', () => {
 
 describe('canCompleteLesson', () => {
   it.each([
-    ['an article', '303', true],
-    ['a finished article', '202', false],
-    ['an assignment', '215', false],
-  ])('decides for %s', (_name, lessonId, expected) => {
+    ['allows an unfinished article', '303', true],
+    ['rejects a finished article', '202', false],
+    ['rejects an assignment', '215', false],
+  ])('%s', (_name, lessonId, expected) => {
     expect(canCompleteLesson(getLesson(lessonId))).toBe(expected);
   });
 });

@@ -3,7 +3,7 @@ import { HOUR_MS } from '@hoverbook/core/time';
 
 const ASSUMED_CLASS_DURATION_MS = 2 * HOUR_MS;
 const VIEWED_CONTENT_KINDS = ['article', 'file', 'link'];
-const HANDED_IN_STATUSES = ['submitted', 'graded', 'passed'];
+const SUBMITTED_STATUSES = ['submitted', 'graded', 'passed'];
 
 export function isLessonLocked(lesson: Lesson): boolean {
   return lesson.lockReason !== null;
@@ -26,16 +26,16 @@ function canOpenLesson(lesson: Lesson): boolean {
   return !isLessonLocked(lesson) && lesson.content.kind !== 'note';
 }
 
-function isHandedIn({ content }: Lesson): boolean {
-  return 'status' in content && HANDED_IN_STATUSES.includes(content.status);
+function isSubmitted({ content }: Lesson): boolean {
+  return 'status' in content && SUBMITTED_STATUSES.includes(content.status);
 }
 
-/** Handed-in work waits for the teacher, so it is not pending even if it is not yet `done`. */
+/** A submitted lesson awaits grading, so it is not pending even if it is not yet `done`. */
 export function isLessonPending(lesson: Lesson): boolean {
-  return canOpenLesson(lesson) && !lesson.done && !isHandedIn(lesson);
+  return canOpenLesson(lesson) && !lesson.done && !isSubmitted(lesson);
 }
 
-export function findContinueLesson(courseLessons: Lesson[]): Lesson | undefined {
+export function findFirstPendingLesson(courseLessons: Lesson[]): Lesson | undefined {
   return courseLessons.find((lesson) => lesson.completion !== 'none' && isLessonPending(lesson));
 }
 

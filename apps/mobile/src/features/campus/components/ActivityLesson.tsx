@@ -80,30 +80,30 @@ export function ActivityLesson({
     >
       <LessonHeading lesson={lesson} />
       <ListCard>
-        <ListRow icon="school-outline" title={t('course')} subtitle={courseTitle} />
+        <ListRow icon="school-outline" title={courseTitle} subtitle={t('course')} />
         {'status' in content && (
           <ListRow
             icon="progress-check"
-            title={t('status')}
-            subtitle={t(`status.${content.status}`)}
+            title={t(`status.${content.status}`)}
+            subtitle={t('status')}
           />
         )}
         {dueAt !== null && (
           <ListRow
             icon="calendar-clock"
-            title={t('dueDate')}
-            subtitle={formatDateTime(dueAt, getDeviceTimeZone())}
+            title={formatDateTime(dueAt, getDeviceTimeZone())}
+            subtitle={t('dueDate')}
           />
         )}
         {content.kind === 'file' && (
           <ListRow
             icon="file-document-outline"
-            title={t('kind.file')}
-            subtitle={content.fileName}
+            title={content.fileName}
+            subtitle={t('kind.file')}
           />
         )}
         {content.kind === 'link' && (
-          <ListRow icon="link-variant" title={t('kind.link')} subtitle={content.url} />
+          <ListRow icon="link-variant" title={content.url} subtitle={t('kind.link')} />
         )}
         {content.kind === 'live-class' && (
           <ListRow

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useStrings } from '../../../i18n/useLocale';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { campusStrings } from '../campus.strings';
-import { findContinueLesson } from '../course.rules';
+import { findFirstPendingLesson } from '../course.rules';
 
 const AGRICULTURE_PATTERN = /agr[io]|spray|fumig|fitosanit/;
 
@@ -17,10 +17,10 @@ export function CourseCard({ course, lessons }: { course: Course; lessons: Lesso
   const progressText = progressPct === null ? null : t('percent', { value: progressPct });
 
   function describeNextStep(): string {
-    const continueLesson = findContinueLesson(lessons);
-    if (continueLesson) return t('continueLesson', { title: continueLesson.title });
+    const pendingLesson = findFirstPendingLesson(lessons);
+    if (pendingLesson) return t('continueLesson', { title: pendingLesson.title });
     if (course.hasSyncError) return t('courseOutdated');
-    return progressPct === 100 ? t('courseCompleted') : t('itemCount', { count: lessons.length });
+    return progressPct === 100 ? t('courseCompleted') : t('lessonCount', { count: lessons.length });
   }
 
   const subtitle = describeNextStep();

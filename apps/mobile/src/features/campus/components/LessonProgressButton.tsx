@@ -14,7 +14,7 @@ interface LessonProgressButtonProps {
   variant?: 'solid' | 'text';
 }
 
-/** Completes the lesson, and afterwards leads to the next one. */
+/** Completes the lesson, and afterwards navigates to the next one. */
 export function LessonProgressButton({ lesson, variant }: LessonProgressButtonProps): ReactNode {
   const t = useStrings(campusStrings);
   const tCommon = useStrings(commonStrings);

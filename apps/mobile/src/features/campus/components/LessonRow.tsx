@@ -1,45 +1,12 @@
-import type { Lesson, LessonContent } from '@hoverbook/core/course';
-import { DAY_MS, toLocalDate } from '@hoverbook/core/time';
-import { Badge, Icon, type IconName, ListRow, Row, Text, type Tone } from '@hoverbook/ui';
+import type { Lesson } from '@hoverbook/core/course';
+import { Badge, Icon, ListRow, Row, Text } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
-import { useFormatter, useStrings } from '../../../i18n/useLocale';
+import { useStrings } from '../../../i18n/useLocale';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { getDeviceTimeZone } from '../../../platform/device-time-zone';
 import { campusStrings } from '../campus.strings';
-import { isLessonLocked, isLessonPending } from '../course.rules';
-
-export const ICON_BY_CONTENT_KIND: Record<LessonContent['kind'], IconName> = {
-  article: 'book-open-page-variant-outline',
-  note: 'note-text-outline',
-  file: 'file-document-outline',
-  link: 'link-variant',
-  video: 'play-circle-outline',
-  'interactive-video': 'play-circle-outline',
-  assignment: 'calendar-clock',
-  quiz: 'format-list-checks',
-  'live-class': 'video-outline',
-  certificate: 'certificate-outline',
-  'campus-page': 'open-in-new',
-};
-
-function useDueBadge(lesson: Lesson, nowMs: number): { label: string; tone: Tone } | null {
-  const t = useStrings(campusStrings);
-  const { formatDate, language } = useFormatter();
-  const { dueAt } = lesson;
-  if (dueAt === null || !isLessonPending(lesson)) return null;
-  if (Date.parse(dueAt) < nowMs) return { label: t('overdue'), tone: 'danger' };
-
-  const timeZone = getDeviceTimeZone();
-  const dayCount =
-    (Date.parse(toLocalDate(dueAt, timeZone)) - Date.parse(toLocalDate(nowMs, timeZone))) / DAY_MS;
-  if (dayCount <= 1)
-    return { label: t(dayCount === 0 ? 'dueToday' : 'dueTomorrow'), tone: 'warning' };
-  const isThisWeek = dayCount < 7;
-  const dateText = formatDate(dueAt, timeZone, isThisWeek ? 'weekday' : 'dayMonth');
-  // Spanish does not capitalize a weekday inside a sentence.
-  const day = language === 'es' ? dateText.toLowerCase() : dateText;
-  return { label: t('dueOn', { day }), tone: isThisWeek ? 'warning' : 'neutral' };
-}
+import { isLessonLocked } from '../course.rules';
+import { ICON_BY_CONTENT_KIND } from './lesson-icons';
+import { useDueBadge } from './useDueBadge';
 
 export function LessonRow({ lesson, nowMs }: { lesson: Lesson; nowMs: number }): ReactNode {
   const t = useStrings(campusStrings);

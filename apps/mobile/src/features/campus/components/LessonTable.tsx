@@ -8,7 +8,7 @@ const MIN_COLUMN_WIDTH = 116;
 
 type TableRows = Extract<LessonBlock, { type: 'table' }>['rows'];
 
-/** Scrolls sideways if its columns do not fit. */
+/** Scrolls horizontally if its columns do not fit. */
 export function LessonTable({ rows }: { rows: TableRows }): ReactNode {
   const styles = useStyles();
   const { width: windowWidth, fontScale } = useWindowDimensions();

@@ -17,7 +17,7 @@ import { useNow } from '../../../platform/useNow';
 import { campusStrings } from '../campus.strings';
 import { findNextLiveClass } from '../course.rules';
 import { useJoinClass } from '../useCampusActions';
-import { CardShade } from './CardShade';
+import { CardGradient } from './CardGradient';
 
 const MAX_COUNTDOWN_MIN = 180;
 const NO_BREAK_DASH = '–\u2060';
@@ -46,7 +46,7 @@ function LiveClassDetails({
 
   return (
     <Stack gap="xs" style={styles.card}>
-      <CardShade />
+      <CardGradient />
       <Text variant="caption" color="onSolid">
         {describeCountdown()}
       </Text>

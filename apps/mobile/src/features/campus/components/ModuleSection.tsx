@@ -39,11 +39,11 @@ export function ModuleSection({ module, lessons, nowMs }: ModuleSectionProps): R
   function renderGroup(group: LessonGroup, groupIndex: number, groups: LessonGroup[]): ReactNode {
     const [firstLesson] = group;
     const { id, content, subsectionTitle } = firstLesson;
-    const startsSubsection =
+    const isSubsectionStart =
       subsectionTitle !== null && subsectionTitle !== groups[groupIndex - 1]?.[0].subsectionTitle;
     return (
       <Fragment key={id}>
-        {startsSubsection && <SectionHeader size="small" title={subsectionTitle} />}
+        {isSubsectionStart && <SectionHeader size="small" title={subsectionTitle} />}
         {content.kind === 'note' && isInlineNote(firstLesson) ? (
           content.blocks.map((block, index) => (
             <LessonBlockView key={index} lesson={firstLesson} block={block} />

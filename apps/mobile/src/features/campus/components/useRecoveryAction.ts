@@ -6,7 +6,7 @@ import { useDependencies } from '../../../platform/useDependencies';
 import { campusStrings } from '../campus.strings';
 import { useOpenCampusPage } from '../useCampusActions';
 
-/** Returns the next step after `failure`. */
+/** Returns the button action that can resolve `failure`. */
 export function useRecoveryAction(
   failure: CampusFailure | null,
   retry: () => void,

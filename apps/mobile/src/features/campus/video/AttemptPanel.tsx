@@ -3,6 +3,7 @@ import { Callout, ListCard, ListRow, spacing, Text } from '@hoverbook/ui';
 import { type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { useListContentStyle } from '../../../components/ScreenBody';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
 import { SyncNotice } from '../components/SyncNotice';
 import { useReadOnlyReason } from '../useCampusSync';
@@ -76,10 +77,11 @@ function AttemptSummary({ attempt }: { attempt: VideoAttempt }): ReactNode {
 
 /** Shows the open question, or else the progress of the attempt. */
 export function AttemptPanel({ attempt }: { attempt: VideoAttempt }): ReactNode {
+  const listContentStyle = useListContentStyle();
   const scrollViewRef = useRef<ScrollView>(null);
   const openQuestion = useStore(attempt.store, (state) => state.openQuestion);
 
-  function revealFeedback(): void {
+  function scrollToFeedback(): void {
     if (openQuestion && openQuestion.isCorrect !== null) scrollViewRef.current?.scrollToEnd();
   }
 
@@ -87,8 +89,8 @@ export function AttemptPanel({ attempt }: { attempt: VideoAttempt }): ReactNode 
     <ScrollView
       key={openQuestion?.question.id}
       ref={scrollViewRef}
-      onContentSizeChange={revealFeedback}
-      contentContainerStyle={styles.content}
+      onContentSizeChange={scrollToFeedback}
+      contentContainerStyle={[listContentStyle, styles.content]}
     >
       {openQuestion ? (
         <QuestionPanel attempt={attempt} openQuestion={openQuestion} />
@@ -100,5 +102,5 @@ export function AttemptPanel({ attempt }: { attempt: VideoAttempt }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.lg },
+  content: { gap: spacing.md, paddingTop: spacing.lg },
 });

@@ -20,14 +20,14 @@ import type { VideoAttempt } from './video-attempt';
 import { videoStrings } from './video.strings';
 import { VideoTimeline } from './VideoTimeline';
 
-const SKIP_S = 10;
+const SEEK_STEP_S = 10;
 
 interface PlayerPanelProps {
   attempt: VideoAttempt;
   isFullScreen?: boolean;
 }
 
-/** The picture with its controls. Render it in the dark scheme. */
+/** The video view with its controls. Render it in the dark scheme. */
 export function PlayerPanel({ attempt, isFullScreen = false }: PlayerPanelProps): ReactNode {
   const t = useStrings(videoStrings);
   const styles = useStyles();
@@ -38,14 +38,14 @@ export function PlayerPanel({ attempt, isFullScreen = false }: PlayerPanelProps)
   const { status, isPlaying, positionS, durationS } = useStore(attempt.player.store);
   const { openQuestion, playbackRate } = useStore(attempt.store);
   const isSeekDisabled = attempt.video.seekRestriction === 'both';
-  // In portrait, a question needs the space.
+  // In portrait, the controls are hidden while a question is open.
   const hasControls = isFullScreen || openQuestion === null;
   const rateText = `${formatNumber(playbackRate, 2)}×`;
   const togglePlayback = (): void => attempt.togglePlayback();
 
   return (
     <View style={[styles.panel, isFullScreen && styles.fill]}>
-      <View style={isFullScreen ? styles.fill : styles.picture}>
+      <View style={isFullScreen ? styles.fill : styles.videoFrame}>
         {isFocused && <attempt.player.View />}
         <Pressable aria-label={t('togglePlayback')} onPress={togglePlayback} style={styles.overlay}>
           {status === 'loading' && <ActivityIndicator size="large" color={colors.textPrimary} />}
@@ -84,13 +84,13 @@ export function PlayerPanel({ attempt, isFullScreen = false }: PlayerPanelProps)
             icon="rewind-10"
             label={t('rewind')}
             isDisabled={isSeekDisabled}
-            onPress={() => attempt.seekTo(positionS - SKIP_S)}
+            onPress={() => attempt.seekTo(positionS - SEEK_STEP_S)}
           />
           <IconButton
             icon="fast-forward-10"
             label={t('forward')}
             isDisabled={isSeekDisabled || openQuestion !== null}
-            onPress={() => attempt.seekTo(positionS + SKIP_S)}
+            onPress={() => attempt.seekTo(positionS + SEEK_STEP_S)}
           />
           <Text variant="label" color="secondary" align="center" isTabular fill>
             {`${formatTimer(positionS)} / ${formatTimer(durationS ?? 0)}`}
@@ -122,7 +122,7 @@ const useStyles = defineStyles(({ colors }) => {
   return {
     panel: { backgroundColor: colors.surface },
     fill: { flex: 1 },
-    picture: { width: '100%', aspectRatio: 16 / 9 },
+    videoFrame: { width: '100%', aspectRatio: 16 / 9 },
     overlay: { ...centered, position: 'absolute', inset: 0, borderRadius: 0 },
     playBadge: {
       ...centered,

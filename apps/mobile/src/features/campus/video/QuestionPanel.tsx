@@ -112,12 +112,12 @@ export function QuestionButton({ attempt, openQuestion }: QuestionProps): ReactN
   const t = useStrings(videoStrings);
   const { question, selectedOptionIds, isCorrect } = openQuestion;
   if (isCorrect === null) {
-    const needsSelection =
+    const isSelectionMissing =
       selectedOptionIds.length === 0 && question.options.some((option) => option.isCorrect);
     return (
       <Button
         label={t('checkAnswer')}
-        isDisabled={needsSelection}
+        isDisabled={isSelectionMissing}
         onPress={() => attempt.checkAnswer()}
       />
     );

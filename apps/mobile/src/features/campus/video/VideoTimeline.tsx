@@ -41,7 +41,7 @@ export function VideoTimeline({ attempt }: { attempt: VideoAttempt }): ReactNode
   return (
     <View style={styles.timeline}>
       <Slider
-        // A refused seek leaves `value` unchanged, so only a remount returns the thumb.
+        // A blocked seek leaves `value` unchanged, so only a remount resets the thumb.
         key={dragCount}
         accessibilityLabel={t('position')}
         accessibilityRole="adjustable"

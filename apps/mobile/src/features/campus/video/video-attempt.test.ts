@@ -22,7 +22,7 @@ function startAttempt({ savedProgress = INITIAL_PROGRESS, status = 'ready', ...v
     ...options,
     attempt,
     playerStore: store,
-    playTo: (positionS) => store.setState({ positionS, isPlaying: true }),
+    playToPosition: (positionS) => store.setState({ positionS, isPlaying: true }),
     playToEnd: async () => store.setState({ positionS: 30, hasEnded: true, isPlaying: false }),
     getOpenQuestionId: () => attempt.store.getState().openQuestion?.question.id,
     answerQuestion(optionId) {
@@ -33,11 +33,11 @@ function startAttempt({ savedProgress = INITIAL_PROGRESS, status = 'ready', ...v
   };
 }
 
-describe('questions', () => {
-  it('pause playback', () => {
+describe('playback', () => {
+  it('pauses at a question', () => {
     const video = startAttempt();
 
-    video.playTo(8.2);
+    video.playToPosition(8.2);
 
     expect([video.getOpenQuestionId(), video.playerStore.getState().isPlaying]).toEqual([
       'wind-gradient',
@@ -45,29 +45,29 @@ describe('questions', () => {
     ]);
   });
 
-  it('pause playback again when the system resumes it', () => {
+  it('pauses again when the system resumes it during a question', () => {
     const video = startAttempt();
-    video.playTo(8);
+    video.playToPosition(8);
 
     video.attempt.player.play();
 
     expect(video.playerStore.getState().isPlaying).toBe(false);
   });
 
-  it('resume playback once answered', () => {
+  it('resumes when the question is answered', () => {
     const video = startAttempt();
-    video.playTo(8);
+    video.playToPosition(8);
 
     video.answerQuestion('1');
 
     expect(video.playerStore.getState().isPlaying).toBe(true);
   });
 
-  it('of one set follow each other without playback', () => {
+  it('stays paused between the questions of one set', () => {
     const video = startAttempt({
       questions: [FIRST_QUESTION, { ...FIRST_QUESTION, id: 'second' }],
     });
-    video.playTo(8);
+    video.playToPosition(8);
 
     video.answerQuestion('0');
 
@@ -77,18 +77,26 @@ describe('questions', () => {
     ]);
   });
 
-  it('that require a correct answer replay their passage and return', () => {
+  it('seeks to the authored position after a wrong answer', () => {
     const video = startAttempt({ questions: [REQUIRED_QUESTION] });
-    video.playTo(18);
+    video.playToPosition(18);
 
     video.answerQuestion('0');
+
     expect(video.playerStore.getState().positionS).toBe(10);
-    video.playTo(18);
+  });
+
+  it('pauses again at a question that still requires a correct answer', () => {
+    const video = startAttempt({ questions: [REQUIRED_QUESTION] });
+    video.playToPosition(18);
+    video.answerQuestion('0');
+
+    video.playToPosition(18);
 
     expect(video.getOpenQuestionId()).toBe('building-wake');
   });
 
-  it('placed after the end of the video are asked before the result is sent', async () => {
+  it('defers the result until a question after the end of the video is answered', async () => {
     const video = startAttempt({ questions: [{ ...FIRST_QUESTION, positionS: 31 }] });
     await video.playToEnd();
     expect(video.submitResult).not.toHaveBeenCalled();
@@ -112,7 +120,7 @@ describe('seeking', () => {
     'with restriction "%s" from 4 s to %i s ends at %i s',
     (seekRestriction, targetS, expectedS) => {
       const video = startAttempt({ seekRestriction });
-      video.playTo(4);
+      video.playToPosition(4);
 
       video.attempt.seekTo(targetS);
 
@@ -149,7 +157,7 @@ describe('progress', () => {
     expect(video.saveProgress).toHaveBeenLastCalledWith(INITIAL_PROGRESS);
   });
 
-  it('is kept, with no automatic retry, when the result is refused', async () => {
+  it('is kept, with no automatic retry, when the result is rejected', async () => {
     const video = startAttempt({ savedProgress });
     video.submitResult.mockRejectedValue(new Error('Offline'));
 

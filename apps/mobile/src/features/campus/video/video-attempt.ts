@@ -79,7 +79,7 @@ export class VideoAttempt {
     const { seekRestriction } = this.video;
     if (seekRestriction === 'both' || !this.hasResumed) return;
     this.store.setState({ openQuestion: null });
-    this.movePlayer(
+    this.seekWithinBounds(
       seekRestriction === 'forward' ? Math.min(targetS, this.furthestPositionS) : targetS,
     );
   }
@@ -115,7 +115,7 @@ export class VideoAttempt {
     const { question, isCorrect } = openQuestion;
     const { seekToS } = isCorrect ? question.correctOutcome : question.wrongOutcome;
     this.store.setState({ openQuestion: null });
-    if (seekToS !== null) this.movePlayer(seekToS);
+    if (seekToS !== null) this.seekWithinBounds(seekToS);
     this.handlePlayerChange();
     if (!this.store.getState().openQuestion && !this.player.store.getState().hasEnded)
       this.player.play();
@@ -157,7 +157,7 @@ export class VideoAttempt {
     return this.video.questions.find(({ id }) => !(id in optionIdsByQuestionId));
   }
 
-  private movePlayer(targetS: number): void {
+  private seekWithinBounds(targetS: number): void {
     const durationS = this.player.store.getState().durationS ?? Infinity;
     const questionS = this.findUnansweredQuestion()?.positionS ?? Infinity;
     this.player.seekTo(Math.max(0, Math.min(targetS, questionS, durationS)));
@@ -176,7 +176,7 @@ export class VideoAttempt {
       // A player ignores a seek until its source has loaded.
       if (status !== 'ready') return;
       this.hasResumed = true;
-      return this.movePlayer(this.savedPositionS);
+      return this.seekWithinBounds(this.savedPositionS);
     }
 
     this.furthestPositionS = Math.max(this.furthestPositionS, positionS);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
 /** Darkens its parent towards the bottom right corner. */
-export function CardShade(): ReactNode {
+export function CardGradient(): ReactNode {
   const { surfaceInverse } = useTheme().colors;
   const gradientId = useId();
   return (
