@@ -27,16 +27,16 @@ import { useAssessmentActions } from './useAssessmentActions';
 function AssessmentHeading({ assessment }: { assessment: RiskAssessment }): ReactNode {
   const t = useStrings(riskStrings);
   const flightCount = useReferencingFlightCount(assessment.id);
-  const facts = [formatAssessmentDate(assessment, useFormatter())];
-  if (flightCount > 0) facts.push(t('usedByFlights', { count: flightCount }));
-  if (assessment.archived) facts.push(t('archivedBadge'));
+  const captionParts = [formatAssessmentDate(assessment, useFormatter())];
+  if (flightCount > 0) captionParts.push(t('usedByFlights', { count: flightCount }));
+  if (assessment.archived) captionParts.push(t('archivedBadge'));
   return (
     <Stack gap="xxs">
       <Text role="heading" variant="heading">
         {assessment.name}
       </Text>
       <Text variant="caption" color="tertiary">
-        {facts.join(' · ')}
+        {captionParts.join(' · ')}
       </Text>
     </Stack>
   );

@@ -42,7 +42,6 @@ export function AttachAssessmentScreen({
     return (
       <ListCardItem isFirst={index === 0} isLast={index === flights.length - 1}>
         <ListRow
-          icon="quadcopter"
           title={flight.placeName || tFlight('unknownLocation')}
           subtitle={`${time} · ${droneById.get(flight.droneId)?.name ?? tFlight('unknownDrone')}`}
           trailing={isAttached && <Badge tone="brand" label={t('attachedBadge')} />}
@@ -62,7 +61,7 @@ export function AttachAssessmentScreen({
           title={t('noFlightsTitle')}
           message={t('noFlightsMessage')}
           action={{
-            label: t('goToFlight'),
+            label: t('prepareFlight'),
             onPress: () => navigation.popTo('Tabs', { screen: 'Flight' }),
           }}
         />

@@ -22,6 +22,7 @@ export function FlightAssessmentSection({ flightId }: { flightId: string }): Rea
   return (
     <>
       <SectionHeader
+        size="small"
         title={t('riskAssessment')}
         action={isAttached ? { label: t('change'), onPress: openPicker } : undefined}
       />

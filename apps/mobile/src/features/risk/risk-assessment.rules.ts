@@ -46,7 +46,9 @@ export function countReferencingFlights(flights: readonly Flight[], assessmentId
   return flights.filter((flight) => flight.riskAssessmentId === assessmentId).length;
 }
 
-export function sortNewestFirst(assessments: readonly RiskAssessment[]): RiskAssessment[] {
+export function sortAssessmentsNewestFirst(
+  assessments: readonly RiskAssessment[],
+): RiskAssessment[] {
   return [...assessments].sort(
     (first, second) => Date.parse(second.assessedAt) - Date.parse(first.assessedAt),
   );

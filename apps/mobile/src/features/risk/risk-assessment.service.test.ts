@@ -29,7 +29,7 @@ const RENAME = { name: 'Mapping', copyId: 'renamed' };
 
 let storage;
 
-/** Opens the storage anew on every call, as after a restart. */
+/** Reopens the storage on every call, as after a restart. */
 function openDatabase() {
   return createTestDatabase({ storage });
 }

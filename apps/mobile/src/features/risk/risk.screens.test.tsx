@@ -6,7 +6,7 @@ import { pressButton, pressControl } from '../../../test/user-actions';
 import { droneCollection } from '../drones/drone.schema';
 import { flightCollection } from '../flights/flight.schema';
 import { buildHazard, buildMatrixAssessment } from './__fixtures__/assessment-builders';
-import { enterText, selectOption } from './__fixtures__/screen-actions';
+import { enterText, listAssessments, selectOption } from './__fixtures__/screen-actions';
 import { riskAssessmentCollection } from './risk-assessment.schema';
 
 const LIST_ROUTE = { name: 'RiskAssessments', params: { kind: 'matrix' } };
@@ -25,10 +25,6 @@ function renderWithAssessment(route, { riskAssessmentId = null, hazards = [build
         .save(buildFlight({ id: 'flight', riskAssessmentId }));
     },
   });
-}
-
-function listAssessments(app) {
-  return app.readDatabase().getCollection(riskAssessmentCollection).list();
 }
 
 function getAttachedId(app) {
@@ -103,12 +99,19 @@ describe('the matrix editor', () => {
     expect(screen.getByDisplayValue('Roof survey')).toBeOnTheScreen();
   });
 
-  it('keeps a draft across a restart until it is discarded', async () => {
+  it('keeps a draft across a restart', async () => {
     const app = await renderApp({ route: EDITOR_ROUTE });
     await fillNewMatrix();
 
     await app.restart({ route: LIST_ROUTE });
     expect(screen.getByRole('button', { name: 'Roof survey, 1 hazard' })).toBeOnTheScreen();
+  });
+
+  it('discards a draft after a confirmation', async () => {
+    const app = await renderApp({ route: EDITOR_ROUTE });
+    await enterText('Name', 'Roof survey');
+    await app.restart({ route: LIST_ROUTE });
+
     await pressButton('Discard draft Roof survey');
     await pressButton('Discard');
 

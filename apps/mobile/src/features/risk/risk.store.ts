@@ -4,14 +4,14 @@ import { useDependencies } from '../../platform/useDependencies';
 import { useDatabase, useRecords, useStoredValue } from '../../storage/useDatabase';
 import { flightCollection } from '../flights/flight.schema';
 import { type AssessmentDraft, assessmentDraftsValue } from './assessment-draft.schema';
-import { countReferencingFlights, sortNewestFirst } from './risk-assessment.rules';
+import { countReferencingFlights, sortAssessmentsNewestFirst } from './risk-assessment.rules';
 import { type RiskAssessment, riskAssessmentCollection } from './risk-assessment.schema';
 import type { AssessmentContext } from './risk-assessment.service';
 
 /** Returns every assessment, archived ones included, newest first. */
 export function useAssessments(): RiskAssessment[] {
   const assessments = useRecords(riskAssessmentCollection);
-  return useMemo(() => sortNewestFirst(assessments), [assessments]);
+  return useMemo(() => sortAssessmentsNewestFirst(assessments), [assessments]);
 }
 
 export function useAssessmentDraft(assessmentId: string): AssessmentDraft | undefined {

@@ -11,14 +11,19 @@ import type { RiskAssessment } from '../risk-assessment.schema';
 export function AssessmentRow({ assessment }: { assessment: RiskAssessment }): ReactNode {
   const formatter = useFormatter();
   const navigation = useAppNavigation();
+  const tone = getAssessmentTone(assessment);
+  const summary = summarizeAssessment(assessment, formatter.language);
   return (
     <ListRow
       icon={ICON_BY_KIND[assessment.kind]}
-      tone={getAssessmentTone(assessment)}
+      tone={tone}
       title={assessment.name}
-      subtitle={summarizeAssessment(assessment, formatter.language)}
+      aria-label={`${assessment.name}, ${summary}`}
       onPress={() => navigation.navigate('RiskAssessmentDetail', { assessmentId: assessment.id })}
     >
+      <Text variant="caption" weight="medium" color={tone}>
+        {summary}
+      </Text>
       <Text variant="caption" color="tertiary">
         {formatAssessmentDate(assessment, formatter)}
       </Text>

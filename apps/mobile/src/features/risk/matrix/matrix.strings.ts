@@ -107,7 +107,7 @@ export const matrixStrings = defineStrings('riskMatrix', {
     'band.tolerable': 'Tolerable',
     'band.intolerable': 'Intolerable',
     'advice.acceptable': 'No hacen falta más mitigaciones.',
-    'advice.tolerable': 'Vuela solo con las mitigaciones aplicadas.',
+    'advice.tolerable': 'Vuela solo si aplicas las mitigaciones.',
     'advice.intolerable': 'Añade mitigaciones o no vueles.',
     'stage.initial': 'Antes de mitigar',
     'stage.residual': 'Después de mitigar',

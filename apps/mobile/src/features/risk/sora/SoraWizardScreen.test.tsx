@@ -5,7 +5,7 @@ import { pressButton, pressControl } from '../../../../test/user-actions';
 import { droneCollection } from '../../drones/drone.schema';
 import { flightCollection } from '../../flights/flight.schema';
 import { buildSoraAnswers, buildSoraAssessment } from '../__fixtures__/assessment-builders';
-import { enterText, selectOption } from '../__fixtures__/screen-actions';
+import { enterText, listAssessments, selectOption } from '../__fixtures__/screen-actions';
 import { findDraft, storeDraft } from '../assessment-draft.service';
 import { riskAssessmentCollection } from '../risk-assessment.schema';
 
@@ -39,10 +39,6 @@ function renderDraft(step, overrides = {}) {
 
 async function advanceSteps(stepCount) {
   for (let index = 0; index < stepCount; index += 1) await pressButton(NEXT_BUTTON);
-}
-
-function listAssessments(app) {
-  return app.readDatabase().getCollection(riskAssessmentCollection).list();
 }
 
 it('saves the method version, every answer and the derived classes', async () => {

@@ -105,7 +105,7 @@ export const soraQuestionStrings = defineStrings('soraQuestions', {
     'groundArea.label': 'Personas en tierra',
     'groundArea.question': '¿Quién hay en tierra?',
     'groundArea.hint':
-      'Usa la parte más poblada del volumen operacional y su margen. Si dudas, elige la más poblada.',
+      'Usa la parte más poblada del volumen operacional y su margen. Si dudas, elige la opción con más gente.',
     'm1a.label': 'M1(A) Refugio',
     'm1a.question': '¿Las personas están a cubierto?',
     'm1a.hint': 'M1(A). Los edificios solo cuentan si el dron no los atravesaría.',

@@ -72,13 +72,13 @@ describe('reference cases (model-labelled unless their origin is "published")', 
   });
 });
 
-function evaluateWith(overrides) {
+function evaluateAnswers(overrides) {
   return evaluateSora(buildSoraAnswers(overrides));
 }
 
 describe('ground risk', () => {
   it('applies the 250 g rule at exactly 250 g and 25 m/s', () => {
-    const { intrinsicGrc } = evaluateWith({
+    const { intrinsicGrc } = evaluateAnswers({
       takeOffMassKg: 0.25,
       maxSpeedMs: 25,
       groundArea: 'dense',
@@ -88,39 +88,41 @@ describe('ground risk', () => {
   });
 
   it('does not apply the 250 g rule over assemblies', () => {
-    expect(evaluateWith({ takeOffMassKg: 0.2, groundArea: 'assemblies' }).intrinsicGrc.grc).toBe(7);
+    expect(evaluateAnswers({ takeOffMassKg: 0.2, groundArea: 'assemblies' }).intrinsicGrc.grc).toBe(
+      7,
+    );
   });
 
   it('does not raise the GRC of the 250 g rule to the floor of a large column', () => {
-    expect(evaluateWith({ takeOffMassKg: 0.2, dimensionM: 4, m1a: 'low' }).finalGrc.grc).toBe(1);
+    expect(evaluateAnswers({ takeOffMassKg: 0.2, dimensionM: 4, m1a: 'low' }).finalGrc.grc).toBe(1);
   });
 
   it('reports speed as the basis when it selects a later column than the dimension', () => {
-    expect(evaluateWith({ maxSpeedMs: 26 }).intrinsicGrc.basis).toBe('speed');
+    expect(evaluateAnswers({ maxSpeedMs: 26 }).intrinsicGrc.basis).toBe('speed');
   });
 
   it('counts the points that the floor makes ineffective', () => {
-    expect(evaluateWith({ m1b: 'high', m2: 'high' }).finalGrc).toMatchObject({
+    expect(evaluateAnswers({ m1b: 'high', m2: 'high' }).finalGrc).toMatchObject({
       grc: 1,
       unusedPoints: 2,
     });
   });
 
   it.each(['medium', 'high'])('rejects M1(A) medium with M1(B) %s', (m1b) => {
-    expect(evaluateWith({ m1a: 'medium', m1b })).toMatchObject({
+    expect(evaluateAnswers({ m1a: 'medium', m1b })).toMatchObject({
       outcome: 'invalid_mitigations',
       sail: null,
     });
   });
 
   it('gives a SAIL when mitigations bring an iGRC above 7 down to 7', () => {
-    expect(evaluateWith({ dimensionM: 6, groundArea: 'dense', m1a: 'low' }).sail).toBe('VI');
+    expect(evaluateAnswers({ dimensionM: 6, groundArea: 'dense', m1a: 'low' }).sail).toBe('VI');
   });
 
   it.each([{ payload: 'certified' }, { aircraftType: 'lighter_than_air' }, { maxSpeedMs: 201 }])(
     'gives no class for %j',
     (overrides) => {
-      expect(evaluateWith(overrides)).toMatchObject({
+      expect(evaluateAnswers(overrides)).toMatchObject({
         outcome: 'outside_igrc_table',
         intrinsicGrc: null,
       });
@@ -136,27 +138,27 @@ describe('air risk', () => {
     [{ heightBand: 'above_500ft', tmz: 'yes' }, 2, 'd'],
     [{ heightBand: 'above_500ft' }, 5, 'c'],
   ])('maps %j to AEC %i and ARC-%s', (overrides, aec, arc) => {
-    expect(evaluateWith(overrides).initialArc).toMatchObject({ aec, arc });
+    expect(evaluateAnswers(overrides).initialArc).toMatchObject({ aec, arc });
   });
 
   it('keeps ARC-d when the airport environment alone would be ARC-c', () => {
-    const { initialArc } = evaluateWith({ ...ARC_D, airportEnvironment: 'yes' });
+    const { initialArc } = evaluateAnswers({ ...ARC_D, airportEnvironment: 'yes' });
 
     expect(initialArc).toEqual({ aec: 3, arc: 'd', isAboveAirportArc: true });
   });
 
   it('lowers ARC-d by one class in VLOS', () => {
-    expect(evaluateWith({ ...ARC_D, vlosReduction: 'yes' }).residualArc.arc).toBe('c');
+    expect(evaluateAnswers({ ...ARC_D, vlosReduction: 'yes' }).residualArc.arc).toBe('c');
   });
 
   it('ignores a VLOS reduction in BVLOS', () => {
     expect(
-      evaluateWith({ ...ARC_D, vlosReduction: 'yes', flightMode: 'bvlos' }).residualArc.arc,
+      evaluateAnswers({ ...ARC_D, vlosReduction: 'yes', flightMode: 'bvlos' }).residualArc.arc,
     ).toBe('d');
   });
 
   it('applies a justified Annex C claim', () => {
-    const { residualArc } = evaluateWith({
+    const { residualArc } = evaluateAnswers({
       ...ARC_D,
       claimedArc: 'b',
       arcJustification: 'Radar data',
@@ -166,34 +168,34 @@ describe('air risk', () => {
   });
 
   it('ignores an Annex C claim without a justification', () => {
-    expect(evaluateWith({ ...ARC_D, claimedArc: 'b', arcJustification: ' ' }).residualArc.arc).toBe(
-      'd',
-    );
+    expect(
+      evaluateAnswers({ ...ARC_D, claimedArc: 'b', arcJustification: ' ' }).residualArc.arc,
+    ).toBe('d');
   });
 
   it('does not add the VLOS reduction to an Annex C claim', () => {
     const claims = { vlosReduction: 'yes', claimedArc: 'c', arcJustification: 'Radar data' };
 
-    expect(evaluateWith({ ...ARC_D, ...claims }).residualArc.arc).toBe('c');
+    expect(evaluateAnswers({ ...ARC_D, ...claims }).residualArc.arc).toBe('c');
   });
 });
 
 describe('containment', () => {
   it('needs the adjacent area at exactly 250 g', () => {
-    expect(evaluateWith({ takeOffMassKg: 0.25, adjacentDensity: null }).containment).toBeNull();
+    expect(evaluateAnswers({ takeOffMassKg: 0.25, adjacentDensity: null }).containment).toBeNull();
   });
 
   it.each(['no', 'unknown'])(
     'uses the unsheltered 3 m table for 1 m with sheltering "%s"',
     (adjacentSheltering) => {
-      expect(evaluateWith({ adjacentSheltering, adjacentDensity: 'dense' }).containment.level).toBe(
-        'high',
-      );
+      expect(
+        evaluateAnswers({ adjacentSheltering, adjacentDensity: 'dense' }).containment.level,
+      ).toBe('high');
     },
   );
 
   it('returns the limits of the selected row', () => {
-    expect(evaluateWith({}).containment.limits).toEqual({
+    expect(evaluateAnswers({}).containment.limits).toEqual({
       density: 'dense',
       assembly: 'below_40k',
     });

@@ -26,8 +26,8 @@ export function useWizardExit({ stepIndex, draftStatus, goToStep }: SoraWizard):
       goToStep(previousStep);
       return;
     }
-    const losesInput = isBackAction && hasUnstoredInput;
-    if (!losesInput || (await confirmDiscard())) navigation.dispatch(action);
+    const isDiscardingInput = isBackAction && hasUnstoredInput;
+    if (!isDiscardingInput || (await confirmDiscard())) navigation.dispatch(action);
   });
 
   return () => {
