@@ -17,8 +17,7 @@ export const agroFormStrings = defineStrings('agroForm', {
     removeTitle: 'Remove “{{name}}”?',
     addProduct: 'Add product',
     removeProduct: 'Remove product {{number}}',
-    conditionsHint:
-      'Filled from the forecast at take-off. A value that you enter counts as measured.',
+    conditionsHint: 'Filled from the forecast at take-off. A value you enter counts as measured.',
     conditionsMissingHint:
       'This flight has no forecast. Enter what you measured, or leave it empty.',
     restoreForecast: 'Use the forecast values',
@@ -40,7 +39,7 @@ export const agroFormStrings = defineStrings('agroForm', {
     addToReport: 'Add this flight to it',
     addedToReport: 'Flight added. Check the plots and areas.',
     draftRestored: 'Draft restored',
-    draftRestoredMessage: 'You can carry on where you stopped.',
+    draftRestoredMessage: 'Carry on where you left off.',
     draftKept: 'Kept as a draft',
     draftFailed: 'Your draft can’t be stored',
     draftFailedMessage: 'Free up some space on your phone before you leave this screen.',
@@ -54,13 +53,13 @@ export const agroFormStrings = defineStrings('agroForm', {
     useSuggestion: 'Usar {{name}}',
     plotNumber: 'Parcela {{number}}',
     plotName: 'Nombre de la parcela',
-    addPlot: 'Añadir parcela',
+    addPlot: 'Otra parcela',
     removePlot: 'Quitar parcela {{number}}',
     productNumber: 'Producto {{number}}',
     productName: 'Nombre del producto',
     productDose: 'Dosis en todas las parcelas',
     removeTitle: '¿Quitar «{{name}}»?',
-    addProduct: 'Añadir producto',
+    addProduct: 'Otro producto',
     removeProduct: 'Quitar producto {{number}}',
     conditionsHint:
       'Tomadas de la previsión al despegar. El valor que escribas cuenta como medido.',
@@ -70,7 +69,7 @@ export const agroFormStrings = defineStrings('agroForm', {
     linkFlightsTitle: 'Vuelos de este trabajo',
     linkFlightsHint:
       'Puedes vincular vuelos Agro y vuelos con el mismo dron, hasta {{dayCount}} días antes o después.',
-    noLinkableFlights: 'No hay más vuelos que vincular',
+    noLinkableFlights: 'No hay más vuelos',
     legalProgress: 'Opcional · {{filledCount}} de {{totalCount}} campos',
     fieldOfItem: '{{field}}: {{name}}',
     plotReferenceHint: 'En España, la referencia SIGPAC',

@@ -46,7 +46,7 @@ export const agroStrings = defineStrings('agro', {
     createReportHint: 'Plots, doses and conditions, as a PDF for the grower',
     draft: 'Draft',
     unfinishedReport: 'Unfinished report',
-    unsavedChanges: 'You have changes that aren’t saved',
+    unsavedChanges: 'You have unsaved changes',
     unsavedChangesMessage: 'The PDF and the CSV show the saved version.',
     continueEditing: 'Continue editing',
     flightDeleted: 'No longer in the logbook',

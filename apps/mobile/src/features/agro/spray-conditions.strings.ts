@@ -42,7 +42,7 @@ export const sprayConditionStrings = defineStrings('sprayConditions', {
   },
   es: {
     conditions: 'Condiciones',
-    windKmh: 'Viento en suelo',
+    windKmh: 'Viento en tierra',
     windDirectionDeg: 'Viento del',
     tempC: 'Temperatura',
     humidityPct: 'Humedad',
@@ -51,7 +51,7 @@ export const sprayConditionStrings = defineStrings('sprayConditions', {
     sourceOf: '{{name}} (origen)',
     'source.forecast': 'Previsión',
     'source.forecastWind': 'Previsión a {{height}}',
-    'source.measured': 'Medición',
+    'source.measured': 'Medido',
     'source.calculated': 'Calculado',
     'source.unknown': 'Sin anotar',
     labelPrecedence:

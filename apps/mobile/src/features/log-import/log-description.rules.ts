@@ -4,11 +4,16 @@ import { createTranslator } from '../../i18n/strings';
 import type { LogContent } from './log-candidate.rules';
 import { logStrings } from './log-import.strings';
 
-/** Uses no-break spaces, so that a line breaks only after a separator. */
+/** A longer detail can exceed one line, and would then break inside a word. */
+const MAX_UNBREAKABLE_LENGTH = 22;
+
+function preventLineBreaks(detail: string): string {
+  return detail.length > MAX_UNBREAKABLE_LENGTH ? detail : detail.replaceAll(' ', '\u00a0');
+}
+
+/** A line breaks after a separator, and not inside a short detail. */
 export function joinDetails(details: readonly (string | false)[]): string {
-  return details
-    .flatMap((detail) => (detail ? detail.replaceAll(' ', '\u00a0') : []))
-    .join('\u00a0· ');
+  return details.flatMap((detail) => (detail ? preventLineBreaks(detail) : [])).join('\u00a0· ');
 }
 
 /** Rounds up like the logbook, but shows a recording of under a minute in seconds. */

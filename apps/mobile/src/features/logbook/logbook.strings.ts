@@ -81,7 +81,7 @@ export const logbookStrings = defineStrings('logbook', {
     coordinates: 'Coordenadas',
     siteName: 'Nombre en el diario',
     pdfReport: 'Informe PDF',
-    shareStory: 'Historia',
+    shareStory: 'Imagen',
     deleteFlight: 'Eliminar vuelo',
     deleteTitle: '¿Eliminar este vuelo?',
     deleteMessage:

@@ -7,11 +7,13 @@ import {
   ListRow,
   SectionHeader,
   Sheet,
+  spacing,
   Text,
 } from '@hoverbook/ui';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { commonStrings } from '../../../i18n/common.strings';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
 import { useDroneById } from '../../drones/drones.store';
@@ -61,7 +63,7 @@ function LinkableFlightList({ form }: { form: AgroForm }): ReactNode {
       keyExtractor={(flight) => flight.id}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={
-        <Text variant="caption" color="secondary">
+        <Text variant="caption" color="secondary" style={styles.hint}>
           {hint}
         </Text>
       }
@@ -112,3 +114,5 @@ export function LinkedFlightsField({ form }: { form: AgroForm }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ hint: { paddingBottom: spacing.sm } });

@@ -111,7 +111,10 @@ export function LegalRecordSection({ report }: SectionProps): ReactNode {
   const t = useStrings(agroStrings);
   const tFlight = useStrings(flightStrings);
   const { treatmentFields, applicatorFields } = describeLegalRecord(report, useFormatter());
-  const plotFields = report.plots.map(({ name, reference }) => ({ label: name, value: reference }));
+  const plotFields = report.plots.map(({ name, reference }) => ({
+    label: `${t('plotReference')}: ${name}`,
+    value: reference,
+  }));
   const remarksField = { label: tFlight('remarks'), value: report.remarks };
   const fields = [...plotFields, ...treatmentFields, ...applicatorFields, remarksField];
   return (

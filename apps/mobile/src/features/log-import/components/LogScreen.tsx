@@ -34,7 +34,7 @@ export function LogScreen({
           fileName={log.fileName}
           leading={<OutlineTile outline={log.outline} />}
         />
-        <Text variant="callout" color="secondary">
+        <Text variant="callout" weight="regular" color="secondary">
           {joinDetails([
             formatLogStart(log.startAt, timeZone, formatter),
             formatLogDuration(log.durationS, formatter),
