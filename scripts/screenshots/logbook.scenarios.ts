@@ -31,6 +31,7 @@ export const scenarios: Scenario[] = [
     },
   },
   { ...detail, name: 'detail' },
+  { ...detail, name: 'detail-weather', steps: (_page, preview) => preview.scrollTo(600) },
   {
     ...detail,
     name: 'detail-end',

@@ -30,7 +30,7 @@ export const flightStrings = defineStrings('flights', {
     'operation.specific': 'Específica',
     'operation.agro': 'Agro',
     'operation.training': 'Formación',
-    'warning.weather_no_go': 'Despegó con un veredicto meteorológico de No volar.',
+    'warning.weather_no_go': 'Despegó con el veredicto meteorológico «No volar».',
     'warning.checklist_incomplete': 'Despegó sin completar la lista prevuelo.',
     flightCount_one: '1 vuelo',
     flightCount_other: '{{count}} vuelos',

@@ -6,13 +6,12 @@ import {
   IconButton,
   Row,
   SectionHeader,
-  Stack,
   Text,
 } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { Screen } from '../../components/Screen';
-import { useFormatter, useStrings } from '../../i18n/useLocale';
+import { useStrings } from '../../i18n/useLocale';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDatabase, useRecord } from '../../storage/useDatabase';
 import { FlightAgroSection } from '../agro/FlightAgroSection';
@@ -29,13 +28,13 @@ import { WeatherSnapshotCard } from '../weather/WeatherSnapshotCard';
 import { ZoneSnapshotCard } from '../zones/ZoneSnapshotCard';
 import { DeleteFlightButton } from './components/DeleteFlightButton';
 import { FlightFactsCard } from './components/FlightFactsCard';
+import { FlightHeading } from './components/FlightHeading';
 import { logbookStrings } from './logbook.strings';
 
 export function FlightDetailScreen({ navigation, route }: ScreenProps<'FlightDetail'>): ReactNode {
   const { flightId } = route.params;
   const t = useStrings(logbookStrings);
   const tFlight = useStrings(flightStrings);
-  const formatter = useFormatter();
   const flight = useRecord(flightCollection, flightId);
   const flightPdf = useFlightPdf(flightId);
   const hasLogs = useFlightLogs(flightId).length > 0;
@@ -56,7 +55,6 @@ export function FlightDetailScreen({ navigation, route }: ScreenProps<'FlightDet
     );
   }
 
-  const date = formatter.formatDate(flight.startAt, flight.timeZone, 'fullDate');
   return (
     <Screen
       title={t('flight')}
@@ -84,14 +82,7 @@ export function FlightDetailScreen({ navigation, route }: ScreenProps<'FlightDet
         </Row>
       }
     >
-      <Stack gap="xxs">
-        <Text role="heading" variant="title">
-          {flight.placeName || tFlight('unknownLocation')}
-        </Text>
-        <Text color="secondary">
-          {date} · {formatter.formatUtcOffset(flight.startAt, flight.timeZone)}
-        </Text>
-      </Stack>
+      <FlightHeading flight={flight} />
       <FlightFactsCard flight={flight} />
       {flight.acknowledgedWarnings.map((warning) => (
         <Callout key={warning} message={tFlight(`warning.${warning}`)} />

@@ -47,7 +47,8 @@ function LogbookListItem({ item }: { item: LogbookItem }): ReactNode {
 export function LogbookScreen(): ReactNode {
   const t = useStrings(logbookStrings);
   const navigation = useAppNavigation();
-  const { status, items, totals, filter, changeFilter } = useLogbookScreen();
+  const { status, items, totals, filter, isSearchOpen, changeFilter, toggleSearch } =
+    useLogbookScreen();
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
   const notices = (
     <>
@@ -112,8 +113,13 @@ export function LogbookScreen(): ReactNode {
           ListHeaderComponent={
             <Stack>
               {notices}
-              <TotalsCard totals={totals} />
-              <FilterBar filter={filter} onChange={changeFilter} />
+              <TotalsCard totals={totals} isCompact={isSearchOpen} />
+              <FilterBar
+                filter={filter}
+                isSearchOpen={isSearchOpen}
+                onChange={changeFilter}
+                onToggleSearch={toggleSearch}
+              />
             </Stack>
           }
           ListEmptyComponent={

@@ -57,7 +57,7 @@ export const logbookStrings = defineStrings('logbook', {
     exportLogbook: 'Exportar el diario',
     addFlight: 'Añadir un vuelo',
     addPastFlight: 'Añadir vuelo anterior',
-    addPastFlightHint: 'Escribe tú las horas',
+    addPastFlightHint: 'Introduce los datos a mano',
     importLog: 'Importar registro de DJI',
     importLogHint: 'Desde un archivo .txt, CSV o .SRT',
     emptyTitle: 'Aún no hay vuelos',
@@ -97,7 +97,7 @@ export const logbookStrings = defineStrings('logbook', {
     durationHint: 'Tiempo de vuelo: {{duration}}',
     weatherRemoved:
       'La meteorología registrada es de otro lugar u otra hora: al guardar se elimina.',
-    verdictRemoved: 'El veredicto meteorológico es de otro dron: al guardar pasa a Sin datos.',
+    verdictRemoved: 'El veredicto meteorológico es de otro dron: al guardar pasa a «Sin datos».',
     zonesRemoved: 'Las zonas registradas son de otro lugar: al guardar se eliminan.',
     runningTitle: 'Este vuelo aún no ha terminado',
     runningMessage: 'Termínalo y guárdalo en la pestaña Vuelo. Después aparecerá en tu diario.',

@@ -43,6 +43,15 @@ describe('the list', () => {
     expect(await screen.findByText('1 flight')).toBeOnTheScreen();
   });
 
+  it('hides the totals per drone while the search is open', async () => {
+    await renderLogbook();
+    expect(screen.queryAllByRole('progressbar')).not.toEqual([]);
+
+    await pressButton('Search flights');
+
+    expect(screen.queryAllByRole('progressbar')).toEqual([]);
+  });
+
   it('shows only the selected operation type', async () => {
     await renderLogbook();
     await pressButton('All types');

@@ -28,7 +28,9 @@ interface LogbookViewModel {
   items: LogbookItem[];
   totals: LogbookTotals;
   filter: LogbookFilter;
+  isSearchOpen: boolean;
   changeFilter: (changes: Partial<LogbookFilter>) => void;
+  toggleSearch: () => void;
 }
 
 export function useLogbookScreen(): LogbookViewModel {
@@ -37,6 +39,7 @@ export function useLogbookScreen(): LogbookViewModel {
   const { priorFlightMin } = usePilotProfile();
   const today = useToday();
   const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
   const deferredFilter = useDeferredValue(filter);
 
   const content = useMemo(() => {
@@ -57,10 +60,21 @@ export function useLogbookScreen(): LogbookViewModel {
     return { items: toLogbookItems(flightsByMonthIndex), totals };
   }, [allFlights, drones, deferredFilter, priorFlightMin, today]);
 
+  function changeFilter(changes: Partial<LogbookFilter>): void {
+    setFilter((previous) => ({ ...previous, ...changes }));
+  }
+
+  function toggleSearch(): void {
+    setIsSearchOpen(!isSearchOpen);
+    changeFilter({ query: '' });
+  }
+
   return {
     ...content,
     status: allFlights.length === 0 ? 'empty' : 'ready',
     filter,
-    changeFilter: (changes) => setFilter((previous) => ({ ...previous, ...changes })),
+    isSearchOpen,
+    changeFilter,
+    toggleSearch,
   };
 }

@@ -1,5 +1,6 @@
-import { Button } from '@hoverbook/ui';
+import { Button, spacing } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useConfirmDeletion } from '../../../components/useConfirmDeletion';
 import { useSaveAction } from '../../../components/useSaveAction';
 import { useStrings } from '../../../i18n/useLocale';
@@ -20,5 +21,14 @@ export function DeleteFlightButton({ flightId }: { flightId: string }): ReactNod
     if (isDeleted) navigation.goBack();
   }
 
-  return <Button label={t('deleteFlight')} variant="dangerTint" onPress={requestDeletion} />;
+  return (
+    <Button
+      label={t('deleteFlight')}
+      variant="dangerTint"
+      onPress={requestDeletion}
+      style={styles.button}
+    />
+  );
 }
+
+const styles = StyleSheet.create({ button: { marginVertical: spacing.md } });

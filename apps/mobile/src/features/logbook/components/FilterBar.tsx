@@ -13,25 +13,26 @@ import { logbookStrings } from '../logbook.strings';
 
 interface FilterBarProps {
   filter: LogbookFilter;
+  isSearchOpen: boolean;
   onChange: (changes: Partial<LogbookFilter>) => void;
+  onToggleSearch: () => void;
 }
 
-export function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
+export function FilterBar({
+  filter,
+  isSearchOpen,
+  onChange,
+  onToggleSearch,
+}: FilterBarProps): ReactNode {
   const t = useStrings(logbookStrings);
   const tCommon = useStrings(commonStrings);
   const tFlight = useStrings(flightStrings);
   const tDateRange = useStrings(dateRangeStrings);
   const formatter = useFormatter();
   const drones = useDrones();
-  const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [openSheet, setOpenSheet] = useState<'drone' | 'date' | 'operation' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const { dateRange, droneId, operationType } = filter;
-
-  function toggleSearch(): void {
-    setIsSearchOpen(!isSearchOpen);
-    onChange({ query: '' });
-  }
 
   return (
     <>
@@ -40,7 +41,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
           icon={isSearchOpen ? 'magnify-close' : 'magnify'}
           variant={isSearchOpen ? 'tint' : 'surface'}
           label={t('searchFlights')}
-          onPress={toggleSearch}
+          onPress={onToggleSearch}
         />
         <Chip
           label={drones.find((drone) => drone.id === droneId)?.name ?? t('allDrones')}

@@ -1,6 +1,7 @@
 import { toLocalDate } from '@hoverbook/core/time';
-import { Card, DetailRow, Divider, Stack, Stat, StatRow } from '@hoverbook/ui';
+import { DetailRow, ListCard, spacing, Stat, StatRow } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { UNKNOWN_VALUE } from '../../../i18n/quantity-formatter';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
 import { useRecord } from '../../../storage/useDatabase';
@@ -24,24 +25,25 @@ export function FlightFactsCard({ flight }: { flight: Flight }): ReactNode {
   }
 
   return (
-    <Card>
-      <StatRow>
-        <Stat label={tFlight('duration')} value={formatter.formatDuration(flight.durationMin)} />
-        <Stat label={tFlight('takeOff')} value={formatter.formatTime(startAt, timeZone)} />
-        <Stat label={tFlight('landing')} value={formatLanding()} />
-      </StatRow>
-      <Divider />
-      <Stack gap="none">
-        <DetailRow label={t('drone')} value={drone?.name ?? tFlight('unknownDrone')} />
-        <DetailRow
-          label={tFlight('operationType')}
-          value={tFlight(`operation.${flight.operationType}`)}
-        />
-        <DetailRow label={tFlight('batteries')} value={String(flight.batteries)} />
-        {lat !== null && lon !== null && (
-          <DetailRow label={t('coordinates')} value={formatter.formatCoordinates({ lat, lon })} />
-        )}
-      </Stack>
-    </Card>
+    <ListCard>
+      <View style={styles.times}>
+        <StatRow>
+          <Stat label={tFlight('duration')} value={formatter.formatDuration(flight.durationMin)} />
+          <Stat label={tFlight('takeOff')} value={formatter.formatTime(startAt, timeZone)} />
+          <Stat label={tFlight('landing')} value={formatLanding()} />
+        </StatRow>
+      </View>
+      <DetailRow label={t('drone')} value={drone?.name ?? tFlight('unknownDrone')} />
+      <DetailRow
+        label={tFlight('operationType')}
+        value={tFlight(`operation.${flight.operationType}`)}
+      />
+      <DetailRow label={tFlight('batteries')} value={String(flight.batteries)} />
+      {lat !== null && lon !== null && (
+        <DetailRow label={t('coordinates')} value={formatter.formatCoordinates({ lat, lon })} />
+      )}
+    </ListCard>
   );
 }
+
+const styles = StyleSheet.create({ times: { paddingVertical: spacing.md } });

@@ -31,7 +31,7 @@ function ActivityChart({ monthlyMinutes }: { monthlyMinutes: number[] }): ReactN
   );
 }
 
-export function TotalsCard({ totals }: { totals: LogbookTotals }): ReactNode {
+function TotalsBreakdown({ totals }: { totals: LogbookTotals }): ReactNode {
   const styles = useStyles();
   const t = useStrings(logbookStrings);
   const tFlight = useStrings(flightStrings);
@@ -42,16 +42,7 @@ export function TotalsCard({ totals }: { totals: LogbookTotals }): ReactNode {
   const maxDurationMin = Math.max(1, totals.drones[0]?.durationMin ?? 0);
 
   return (
-    <Card gap="sm">
-      <Row gap="md" align="flex-end" justify="space-between">
-        <Stack gap="none" style={styles.total}>
-          <Text variant="caption" color="tertiary">
-            {tFlight('flightCount', { count: totals.flightCount })}
-          </Text>
-          <Text variant="title">{formatDuration(totals.durationMin)}</Text>
-        </Stack>
-        <ActivityChart monthlyMinutes={totals.monthlyMinutes} />
-      </Row>
+    <>
       {visibleDrones.map(({ droneId, durationMin }) => {
         const name = droneById.get(droneId)?.name ?? tFlight('unknownDrone');
         return (
@@ -83,6 +74,32 @@ export function TotalsCard({ totals }: { totals: LogbookTotals }): ReactNode {
           {t('priorTime', { total: formatDuration(totals.durationMin + totals.priorFlightMin) })}
         </Text>
       )}
+    </>
+  );
+}
+
+interface TotalsCardProps {
+  totals: LogbookTotals;
+  /** Omits the breakdown, whose changing height would move the search field below the card. */
+  isCompact: boolean;
+}
+
+export function TotalsCard({ totals, isCompact }: TotalsCardProps): ReactNode {
+  const styles = useStyles();
+  const tFlight = useStrings(flightStrings);
+  const { formatDuration } = useFormatter();
+  return (
+    <Card gap="sm">
+      <Row gap="md" align="flex-end" justify="space-between">
+        <Stack gap="none" style={styles.total}>
+          <Text variant="caption" color="tertiary">
+            {tFlight('flightCount', { count: totals.flightCount })}
+          </Text>
+          <Text variant="title">{formatDuration(totals.durationMin)}</Text>
+        </Stack>
+        <ActivityChart monthlyMinutes={totals.monthlyMinutes} />
+      </Row>
+      {!isCompact && <TotalsBreakdown totals={totals} />}
     </Card>
   );
 }
