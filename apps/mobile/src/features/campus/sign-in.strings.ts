@@ -3,7 +3,7 @@ import { defineStrings } from '../../i18n/strings';
 export const signInStrings = defineStrings('campusSignIn', {
   en: {
     signIn: 'Sign in',
-    title: 'Your courses, on your phone',
+    title: 'Your courses, anywhere',
     message: 'Sign in with your campus account for lessons, live classes and certificates.',
     expiredTitle: 'Sign in again',
     expiredMessage: 'Your campus session has ended. Your saved courses are still here.',
@@ -21,7 +21,7 @@ export const signInStrings = defineStrings('campusSignIn', {
   },
   es: {
     signIn: 'Iniciar sesión',
-    title: 'Tus cursos, en tu móvil',
+    title: 'Tus cursos, a mano',
     message: 'Entra con tu cuenta del campus para ver lecciones, clases en directo y certificados.',
     expiredTitle: 'Vuelve a iniciar sesión',
     expiredMessage: 'Tu sesión del campus ha caducado. Tus cursos guardados siguen aquí.',
@@ -32,7 +32,7 @@ export const signInStrings = defineStrings('campusSignIn', {
     showPassword: 'Mostrar contraseña',
     hidePassword: 'Ocultar contraseña',
     forgotPassword: '¿Olvidaste tu contraseña?',
-    toolsNote: 'Las herramientas de piloto son gratuitas y no necesitan cuenta.',
+    toolsNote: 'Usa las herramientas de piloto gratis y sin cuenta.',
     notConfiguredTitle: 'El campus no está conectado',
     notConfiguredMessage:
       'Esta versión de la app no tiene campus. La meteo, las zonas, las listas y tu diario funcionan igual.',

@@ -10,12 +10,14 @@ import { listCourseLessons, listDueLessons } from '../course.rules';
 import { CourseCard } from './CourseCard';
 import { LessonRow } from './LessonRow';
 import { LiveClassCard } from './LiveClassCard';
+import { useWebsiteAction } from './useWebsiteAction';
 
 const MAX_DUE_LESSON_COUNT = 5;
 
 export function CourseOverview({ content }: { content: CampusContent }): ReactNode {
   const t = useStrings(campusStrings);
   const navigation = useAppNavigation();
+  const websiteAction = useWebsiteAction();
   const nowMs = useNow(MINUTE_MS);
   const { courses, lessons, certificates } = content;
 
@@ -29,6 +31,7 @@ export function CourseOverview({ content }: { content: CampusContent }): ReactNo
           icon="school-outline"
           title={t('noCoursesTitle')}
           message={t('noCoursesMessage')}
+          action={websiteAction}
         />
       )}
       {courses.map((course) => (

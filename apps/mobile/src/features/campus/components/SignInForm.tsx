@@ -8,6 +8,7 @@ import {
   IconButton,
   IconTile,
   playHaptic,
+  Row,
   Stack,
   Text,
 } from '@hoverbook/ui';
@@ -61,11 +62,13 @@ export function SignInForm({ onSignedIn }: { onSignedIn?: () => void }): ReactNo
   return (
     <>
       <Card gap="lg">
-        <IconTile icon="school" tone="brand" size={48} />
-        <Stack gap="xs">
-          <Text role="heading" variant="heading">
-            {t(session ? 'expiredTitle' : 'title')}
-          </Text>
+        <Stack gap="sm">
+          <Row gap="md">
+            <IconTile icon="school" tone="brand" />
+            <Text role="heading" variant="heading" fill>
+              {t(session ? 'expiredTitle' : 'title')}
+            </Text>
+          </Row>
           <Text color="secondary">{t(session ? 'expiredMessage' : 'message')}</Text>
         </Stack>
         <FormTextField

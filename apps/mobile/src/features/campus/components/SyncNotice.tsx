@@ -29,5 +29,5 @@ export function SyncNotice({ failure }: { failure: CampusFailure | null }): Reac
   if (failure === 'offline') {
     return <Callout icon="cloud-off-outline" title={t('offlineTitle')} message={syncTimeText} />;
   }
-  return <Callout message={`${describeFailure(failure)} ${syncTimeText}`} action={action} />;
+  return <Callout title={describeFailure(failure)} message={syncTimeText} action={action} />;
 }
