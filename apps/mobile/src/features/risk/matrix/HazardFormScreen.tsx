@@ -79,6 +79,9 @@ export function HazardFormScreen({ route }: ScreenProps<'HazardForm'>): ReactNod
         name="text"
         label={t('hazard')}
         placeholder={t('hazardPlaceholder')}
+        multiline
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
       />
       {renderRatingField('initial')}
       <FormTextField

@@ -42,7 +42,7 @@ export const soraWizardStrings = defineStrings('soraWizard', {
     lowestRisk: 'Fewest aircraft',
     highestRisk: 'Most aircraft',
     missingAnswers: 'Still to answer: {{labels}}.',
-    invalidAnswers: 'Change to continue: {{labels}}.',
+    invalidAnswers: 'To continue, correct: {{labels}}.',
     chooseAnswer: 'Choose an answer.',
     'violation.certified_payload':
       'This belongs to the certified category, so SORA doesn’t apply. Ask your aviation authority.',
@@ -100,7 +100,7 @@ export const soraWizardStrings = defineStrings('soraWizard', {
     lowestRisk: 'Menos aeronaves',
     highestRisk: 'Más aeronaves',
     missingAnswers: 'Falta por responder: {{labels}}.',
-    invalidAnswers: 'Cambia para continuar: {{labels}}.',
+    invalidAnswers: 'Para continuar, corrige: {{labels}}.',
     chooseAnswer: 'Elige una respuesta.',
     'violation.certified_payload':
       'Esto es categoría certificada, así que SORA no se aplica. Consulta a tu autoridad aeronáutica.',

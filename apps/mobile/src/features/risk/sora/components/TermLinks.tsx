@@ -1,5 +1,6 @@
-import { Chip, ChipRow, Field } from '@hoverbook/ui';
+import { Chip, Field, Row, spacing } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStrings } from '../../../../i18n/useLocale';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import type { SoraStep } from '../sora-steps.rules';
@@ -13,7 +14,7 @@ export function TermLinks({ step }: { step: SoraStep }): ReactNode {
   const navigation = useAppNavigation();
   return (
     <Field label={t('terms')}>
-      <ChipRow>
+      <Row wrap style={styles.links}>
         {TERM_IDS_BY_STEP[step].map((termId) => (
           <Chip
             key={termId}
@@ -24,7 +25,10 @@ export function TermLinks({ step }: { step: SoraStep }): ReactNode {
             onPress={() => navigation.navigate('GlossaryTerm', { termId })}
           />
         ))}
-      </ChipRow>
+      </Row>
     </Field>
   );
 }
+
+// The padding keeps the hit slop of the chips inside their parent.
+const styles = StyleSheet.create({ links: { paddingVertical: spacing.xs } });
