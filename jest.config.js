@@ -62,5 +62,7 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first test of a file also pays for transpiling the modules that load on demand.
   testTimeout: 120_000,
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1500MB',
   projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
 };
