@@ -27,8 +27,18 @@ export const scenarios: Scenario[] = [
   createHourScenario('hour-no-go', 'Tuesday', '15:00'),
   createHourScenario('hour-go', 'Tuesday', '10:00'),
   createHourScenario('hour-thunderstorm', 'Friday', '14:00'),
-  createHourScenario('hour-fog-at-night', 'Saturday', '06:00'),
+  {
+    ...withSampleData,
+    name: 'hour-fog-at-night',
+    async steps(page) {
+      await clickControl(page, 'radio', 'Saturday');
+      await clickButton(page, 'Show the hours before sunrise');
+      await clickButton(page, '06:00,');
+    },
+  },
   createHourScenario('hour-unknown', 'Sunday', '16:00'),
+  { ...withSampleData, name: 'height', steps: (page) => clickButton(page, 'Flight height:') },
+  { ...withSampleData, name: 'drone-picker', steps: (page) => clickButton(page, 'Drone:') },
   { name: 'no-drone', route },
   { ...withSampleData, name: 'loading', modes: { weather: 'slow' } },
   { ...withSampleData, name: 'offline', modes: { network: 'offline' } },

@@ -29,7 +29,6 @@ export function TabScreen({ title, actions, ...bodyProps }: TabScreenProps): Rea
         </Row>
       </Row>
       <ScreenBody bottomInset={tabBarInset} {...bodyProps} />
-      <View style={[styles.bottomFade, { height: insets.bottom + spacing.lg }]} />
     </View>
   );
 }
@@ -38,14 +37,4 @@ const useStyles = defineStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   titleRow: { minHeight: 54, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
   actions: { flex: 1, minWidth: 96 },
-  // Fades out the content that scrolls below the floating tab bar.
-  bottomFade: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    left: 0,
-    backgroundColor: colors.background,
-    boxShadow: `0 0 16px 16px ${colors.background}`,
-    pointerEvents: 'none',
-  },
 }));

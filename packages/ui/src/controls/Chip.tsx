@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     minHeight: CHIP_HEIGHT,
     minWidth: MIN_TOUCH_TARGET,
     maxWidth: 260,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     borderRadius: radius.full,
   },
   chevron: { marginRight: -spacing.xs },

@@ -56,8 +56,8 @@ export function ToastHost(): ReactNode {
 const useStyles = defineStyles(({ colors }) => ({
   host: {
     position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
+    left: spacing.sm,
+    right: spacing.sm,
     alignItems: 'center',
     pointerEvents: 'none',
   },

@@ -5,7 +5,7 @@ import { Easing } from 'react-native-reanimated';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { defineStyles } from '../theme/theme';
-import { durationMs, FLOATING_SHADOW, radius, spacing } from '../theme/tokens';
+import { durationMs, FLOATING_SHADOW, MIN_TOUCH_TARGET, radius, spacing } from '../theme/tokens';
 
 /** Used until the header is measured. */
 export const ESTIMATED_HEADER_HEIGHT = 64;
@@ -25,7 +25,7 @@ export function SheetHeader({ title, subtitle, headerAccessory }: SheetHeaderPro
   return (
     <View style={styles.header}>
       <View style={styles.grabber} />
-      <Row>
+      <Row align="flex-start">
         <Text role="heading" variant="heading" numberOfLines={3} fill>
           {title}
         </Text>
@@ -74,8 +74,8 @@ export function useMeasuredHeight(
 
 const useStyles = defineStyles(({ colors }) => ({
   header: { gap: spacing.xxs, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
-  // A 44-point button does not make the title row taller.
-  accessory: { marginVertical: -spacing.sm },
+  // Centred on the first line of the title, without making the row taller.
+  accessory: { minHeight: MIN_TOUCH_TARGET, marginVertical: -spacing.sm },
   grabber: {
     alignSelf: 'center',
     width: 36,

@@ -7,5 +7,6 @@ export function Divider(): ReactNode {
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  divider: { height: 1, backgroundColor: colors.divider },
+  // Translucent, because `colors.divider` is invisible on a dark inset panel.
+  divider: { height: 1, backgroundColor: colors.neutral.solid, opacity: 0.24 },
 }));

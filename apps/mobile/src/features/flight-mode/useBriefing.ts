@@ -52,7 +52,7 @@ export function useBriefing(drone: Drone): BriefingModel {
     const reasons = warnings.map((warning) => t(`warning.${warning}`));
     return confirm({
       title: t('warningTitle'),
-      message: [...reasons, t('warningRecorded')].join(' '),
+      message: [...reasons, t('warningRecorded')].join('\n'),
       confirmLabel: t('startAnyway'),
       isDestructive: warnings.includes('weather_no_go'),
     });

@@ -1,4 +1,4 @@
-import { ListCard, ListRow, SectionHeader, SwipeToConfirm } from '@hoverbook/ui';
+import { ChipRow, ListCard, ListRow, SectionHeader, SwipeToConfirm } from '@hoverbook/ui';
 import { type ReactNode, useState } from 'react';
 import { TabScreen } from '../../../components/TabScreen';
 import { useStrings } from '../../../i18n/useLocale';
@@ -43,7 +43,12 @@ export function BriefingView({ drone }: { drone: Drone }): ReactNode {
         />
         <LocationRow />
       </ListCard>
-      <OperationTypeChips value={briefing.operationType} onChange={briefing.selectOperationType} />
+      <ChipRow>
+        <OperationTypeChips
+          value={briefing.operationType}
+          onChange={briefing.selectOperationType}
+        />
+      </ChipRow>
       <SectionHeader title={t('briefing')} />
       <ListCard>
         <WeatherRow state={weather} />

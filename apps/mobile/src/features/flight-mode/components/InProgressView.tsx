@@ -63,7 +63,7 @@ export function InProgressView({ flight }: { flight: Flight }): ReactNode {
       actions={
         <>
           <Badge
-            icon={isAirborne ? 'record-circle' : 'flag-checkered'}
+            icon="record"
             label={t(isAirborne ? 'inProgress' : 'landed')}
             tone={isAirborne ? 'success' : 'warning'}
           />

@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET,
     paddingVertical: spacing.md,
   },
-  updateTime: { flexShrink: 0, maxWidth: '36%' },
+  updateTime: { flexShrink: 0, maxWidth: '46%' },
 });
