@@ -18,18 +18,24 @@ export function CloudBackupScreen({ navigation }: ScreenProps<'CloudBackup'>): R
   if (session && overview.status !== 'otherAccount') {
     return <StudentBackupView session={session} overview={overview} onSignIn={openSignIn} />;
   }
+
+  const signInAction = { label: t('signIn'), onPress: openSignIn };
+  const backupFileAction = {
+    label: t('saveBackupFile'),
+    onPress: () => navigation.navigate('BackupFile'),
+  };
+  const deletionAction = {
+    label: t('deleteLocalData'),
+    onPress: () => navigation.navigate('DeleteLocalData'),
+  };
   return (
     <Screen title={t('title')}>
       <EmptyState
         icon={APPEARANCE_BY_STATUS[overview.status].icon}
         title={t(`status.${overview.status}`)}
         message={t(session ? 'otherAccountMessage' : 'signedOutMessage')}
-        action={{ label: t('saveBackupFile'), onPress: () => navigation.navigate('BackupFile') }}
-        secondaryAction={
-          session
-            ? { label: t('deleteLocalData'), onPress: () => navigation.navigate('DeleteLocalData') }
-            : { label: t('goToCampus'), onPress: openSignIn }
-        }
+        action={session ? backupFileAction : signInAction}
+        secondaryAction={session ? deletionAction : backupFileAction}
       />
     </Screen>
   );

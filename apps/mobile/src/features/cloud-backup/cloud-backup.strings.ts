@@ -36,7 +36,7 @@ export const cloudBackupStrings = defineStrings('cloudBackup', {
       '1 record in the cloud can’t be opened by this version. Update Hoverbook to get it.',
     skipped_other:
       '{{count}} records in the cloud can’t be opened by this version. Update Hoverbook to get them.',
-    goToCampus: 'Go to sign-in',
+    signIn: 'Sign in',
     saveBackupFile: 'Save a backup file',
     deleteLocalData: 'Delete local data',
     account: 'Account',
@@ -102,7 +102,7 @@ export const cloudBackupStrings = defineStrings('cloudBackup', {
       'Esta versión no puede abrir 1 registro de la nube. Actualiza Hoverbook para recibirlo.',
     skipped_other:
       'Esta versión no puede abrir {{count}} registros de la nube. Actualiza Hoverbook para recibirlos.',
-    goToCampus: 'Ir a iniciar sesión',
+    signIn: 'Iniciar sesión',
     saveBackupFile: 'Guardar un archivo de copia',
     deleteLocalData: 'Eliminar datos locales',
     account: 'Cuenta',
@@ -110,7 +110,7 @@ export const cloudBackupStrings = defineStrings('cloudBackup', {
     lastBackup: 'Última copia',
     notYet: 'Todavía no',
     pendingChanges: 'Cambios por subir',
-    uploadedTitle: 'Va a la nube',
+    uploadedTitle: 'Se guarda en la nube',
     uploadedText:
       'Los vuelos terminados con sus drones, listas, evaluaciones, informes agro y resúmenes de registros, tus lugares guardados y tu perfil de piloto.',
     localTitle: 'Se queda en el teléfono',

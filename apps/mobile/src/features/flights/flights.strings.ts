@@ -29,7 +29,7 @@ export const flightStrings = defineStrings('flights', {
     'operation.open': 'Abierta',
     'operation.specific': 'Específica',
     'operation.agro': 'Agro',
-    'operation.training': 'Formación',
+    'operation.training': 'Prácticas',
     'warning.weather_no_go': 'Despegó con el veredicto meteorológico «No volar».',
     'warning.checklist_incomplete': 'Despegó sin completar la lista prevuelo.',
     flightCount_one: '1 vuelo',

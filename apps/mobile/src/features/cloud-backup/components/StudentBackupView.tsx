@@ -1,4 +1,4 @@
-import { Button, ListCard, ListRow, Text } from '@hoverbook/ui';
+import { Button, ListCard, ListRow } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '../../../components/Screen';
 import { useStrings } from '../../../i18n/useLocale';
@@ -28,8 +28,8 @@ export function StudentBackupView({
   const isDeleting = runningAction === 'delete';
 
   function renderMainButton(): ReactNode {
-    if (status === 'expired') return <Button label={t('goToCampus')} onPress={onSignIn} />;
-    if (isOn)
+    if (status === 'expired') return <Button label={t('signIn')} onPress={onSignIn} />;
+    if (isOn) {
       return (
         <Button
           label={t('backUpNow')}
@@ -38,6 +38,7 @@ export function StudentBackupView({
           onPress={requestSync}
         />
       );
+    }
     return (
       <Button
         label={t('turnOn')}
@@ -53,16 +54,17 @@ export function StudentBackupView({
       {!isDeleting && <CloudBackupNotice />}
       <BackupStatusCard overview={overview} accountName={session.displayName} />
       <ListCard>
-        <ListRow icon="cloud-upload-outline" tone="brand" title={t('uploadedTitle')}>
-          <Text variant="caption" color="secondary">
-            {t('uploadedText')}
-          </Text>
-        </ListRow>
-        <ListRow icon="cellphone" title={t('localTitle')}>
-          <Text variant="caption" color="secondary">
-            {t(mediaStore ? 'localTextWithMedia' : 'localText')}
-          </Text>
-        </ListRow>
+        <ListRow
+          icon="cloud-upload-outline"
+          tone="brand"
+          title={t('uploadedTitle')}
+          subtitle={t('uploadedText')}
+        />
+        <ListRow
+          icon="cellphone"
+          title={t('localTitle')}
+          subtitle={t(mediaStore ? 'localTextWithMedia' : 'localText')}
+        />
       </ListCard>
       <ListCard>
         {isOn && (
