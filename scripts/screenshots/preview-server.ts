@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
-import { createReadStream, readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { sendByteRange } from '../../apps/functions/dev/range-response';
 import { type LoopbackServer, startLoopbackServer } from '../../apps/mobile/test/loopback-server';
 
 const DEV_DIRECTORY = path.resolve(__dirname, '../../apps/mobile/dev');
@@ -41,6 +42,7 @@ export function startPreviewServer(): Promise<LoopbackServer> {
       return;
     }
     const mimeType = MIME_TYPE_BY_EXTENSION[path.extname(filePath)] ?? 'application/octet-stream';
-    createReadStream(filePath).pipe(response.writeHead(200, { 'Content-Type': mimeType }));
+    response.setHeader('Content-Type', mimeType);
+    sendByteRange(response, readFileSync(filePath), request.headers.range);
   });
 }
