@@ -1,3 +1,4 @@
+import { preventUnitLineBreaks } from '@hoverbook/core/unit-spacing';
 import { Card, EmptyState, Stack, Text } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { DisclaimerBanner } from '../../components/DisclaimerBanner';
@@ -40,7 +41,7 @@ export function GlossaryTermScreen({ route, navigation }: ScreenProps<'GlossaryT
         <Text role="heading" variant="rowTitle">
           {t('plainDefinition')}
         </Text>
-        <Text selectable>{term.definition[language]}</Text>
+        <Text selectable>{preventUnitLineBreaks(term.definition[language])}</Text>
       </Card>
       <RuleTextCard term={term} />
     </Screen>

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@hoverbook/core/geodesy';
+import { preventLineBreaks } from '@hoverbook/core/text';
 import { type IconName, ListRow, playHaptic, type Tone } from '@hoverbook/ui';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useFormatter, useStrings } from '../../i18n/useLocale';
@@ -42,7 +43,9 @@ export function TrafficRow({ site, siteName }: { site: Coordinates; siteName: st
     return {
       icon: 'alert',
       tone: 'warning',
-      title: t('lowAircraft', { position: describePosition(contact, formatter) }),
+      title: t('lowAircraft', {
+        position: preventLineBreaks(describePosition(contact, formatter)),
+      }),
       subtitle: joinDetails([
         contact.callsign,
         contact.isApproaching && t('approaching'),

@@ -19,7 +19,7 @@ const summarizeRestrictions = (restrictions, coveredTypes = ZONE_TYPES) =>
 it.each([
   [[0], 'Inside CTR Madrid'],
   [[0, 900, 3100], 'Inside CTR Madrid, 2 more nearby'],
-  [[0, 0, 3100], 'Inside CTR Madrid and 1 more'],
+  [[0, 0, 3100], 'Inside CTR Madrid and 1\u00a0more'],
   [[3100], 'CTR Madrid 3.1 km away'],
 ])('describes zones at %j m', (distancesM, text) => {
   expect(summarizeRestrictions(distancesM.map((distanceM) => buildRestriction(distanceM)))).toEqual(

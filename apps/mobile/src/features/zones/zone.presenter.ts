@@ -1,3 +1,4 @@
+import { preventLineBreaks } from '@hoverbook/core/text';
 import type { Formatter } from '../../i18n/formatter';
 import { createTranslator } from '../../i18n/strings';
 import type { VerticalLimit, Zone } from './zone';
@@ -11,19 +12,19 @@ export function describeLimit(limit: VerticalLimit | null, formatter: Formatter)
   const t = createTranslator(zoneStrings, formatter.language);
   if (!limit) return t('seeOfficialMap');
   if (limit.heightM === 0) return t('groundLevel');
-  return t(`limit.${limit.reference}`, { height: formatter.height.format(limit.heightM) });
+  const height = preventLineBreaks(formatter.height.format(limit.heightM));
+  return t(`limit.${limit.reference}`, { height });
 }
 
 function describeExtent({ geometry, floor }: Zone, formatter: Formatter): string | null {
   const t = createTranslator(zoneStrings, formatter.language);
-  if (geometry === null) return t('positionOnly');
+  if (geometry === null) return preventLineBreaks(t('positionOnly'));
   if (!floor) return null;
-  if (floor.heightM === 0) return t('fromGround');
-  const height =
-    floor.reference === 'ground'
-      ? formatter.height.format(floor.heightM)
-      : describeLimit(floor, formatter);
-  return t('fromHeight', { height });
+  if (floor.heightM === 0) return preventLineBreaks(t('fromGround'));
+  if (floor.reference === 'ground') {
+    return preventLineBreaks(t('fromHeight', { height: formatter.height.format(floor.heightM) }));
+  }
+  return t('fromHeight', { height: describeLimit(floor, formatter) });
 }
 
 /** Returns a row's second line, such as "Controlled airspace · from 60 m". */

@@ -4,7 +4,7 @@ export const zoneStrings = defineStrings('zones', {
   en: {
     mapLabel: 'Map of flight zones',
     checkMapCentre: 'Check the centre of the map',
-    search: 'Town or coordinates',
+    search: 'Find a place',
     useGps: 'Check my location',
     longPressHint: 'Touch and hold to check a point',
     zoomInHint: 'Zoom in to see all zones',
@@ -59,7 +59,7 @@ export const zoneStrings = defineStrings('zones', {
     dataDate: 'Data from {{date}}.',
     positionsOnlyNote:
       'Aerodromes and heliports are positions from an unofficial, incomplete list. Their zones can reach beyond {{radius}}.',
-    borderNote: 'Near a border, a type counts as checked only if both sides have data.',
+    borderNote: 'Near a border, a zone type counts as checked only if both sides have data.',
     accuracyNote: 'Boundaries are approximate and may have changed.',
     openOfficialMap: 'Official map: {{name}}',
     findOfficialMap: 'Find the official map',
@@ -68,7 +68,7 @@ export const zoneStrings = defineStrings('zones', {
     showAll: 'Show all {{count}}',
     summaryInside: 'Inside {{name}}',
     summaryNear: '{{name}} {{distance}} away',
-    summaryMoreInside: '{{summary}} and {{count}} more',
+    summaryMoreInside: '{{summary}} and {{count}}\u00a0more',
     summaryMoreNearby: '{{summary}}, {{count}} more nearby',
     summaryIncomplete: '{{summary}}. Zone data is incomplete here',
     summaryEmpty: 'Nothing mapped nearby. Check the official map',
@@ -95,8 +95,8 @@ export const zoneStrings = defineStrings('zones', {
       'No se han podido abrir los datos de zonas. Consulta el mapa oficial antes de volar.',
     restrictionCount_one: '1 restricción en {{radius}}',
     restrictionCount_other: '{{count}} restricciones en {{radius}}',
-    nothingMapped: 'Nada conocido en {{radius}}',
-    nothingMappedBelow: 'Nada conocido hasta {{height}}',
+    nothingMapped: 'Nada registrado en {{radius}}',
+    nothingMappedBelow: 'Nada registrado hasta {{height}}',
     noData: 'Aquí no hay datos de zonas',
     partlyChecked: 'Comprobado solo en parte',
     emptyWarning:
@@ -135,7 +135,7 @@ export const zoneStrings = defineStrings('zones', {
     positionsOnlyNote:
       'Los aeródromos y helipuertos son posiciones de una lista no oficial e incompleta. Sus zonas pueden llegar a más de {{radius}}.',
     borderNote:
-      'Cerca de una frontera, un tipo solo cuenta como comprobado si hay datos a ambos lados.',
+      'Cerca de una frontera, un tipo de zona solo cuenta como comprobado si hay datos a ambos lados.',
     accuracyNote: 'Los límites son aproximados y pueden haber cambiado.',
     openOfficialMap: 'Mapa oficial: {{name}}',
     findOfficialMap: 'Buscar el mapa oficial',
@@ -144,7 +144,7 @@ export const zoneStrings = defineStrings('zones', {
     showAll: 'Ver las {{count}}',
     summaryInside: 'Dentro de {{name}}',
     summaryNear: '{{name}} a {{distance}}',
-    summaryMoreInside: '{{summary}} y {{count}} más',
+    summaryMoreInside: '{{summary}} y {{count}}\u00a0más',
     summaryMoreNearby: '{{summary}}, {{count}} más en el entorno',
     summaryIncomplete: '{{summary}}. Datos de zonas incompletos',
     summaryEmpty: 'Sin zonas conocidas cerca. Consulta el mapa oficial',

@@ -54,7 +54,7 @@ export function DocumentView({
   }
 
   const shareAction = {
-    icon: 'share-variant' as const,
+    icon: 'export-variant' as const,
     label: tCommon('share'),
     onPress: (): Promise<void> =>
       shareSheet

@@ -111,7 +111,7 @@ export const SORA_TERMS = {
     citation: 'AMC1 Article 11, S.4.6',
     definition: {
       en: 'How well you must be able to detect and avoid other aircraft when flying beyond sight: no requirement at ARC-a, then low, medium and high for ARC-b to ARC-d. Flights in sight need a written deconfliction scheme instead.',
-      es: 'Lo bien que debes poder detectar y evitar otras aeronaves al volar fuera del alcance visual: sin requisito en ARC-a, y bajo, medio y alto de ARC-b a ARC-d. Los vuelos a la vista necesitan en su lugar un esquema escrito de resolución de conflictos.',
+      es: 'La capacidad de detectar y evitar otras aeronaves que se te exige al volar fuera del alcance visual: sin requisito en ARC-a, y bajo, medio y alto de ARC-b a ARC-d. Los vuelos a la vista necesitan en su lugar un esquema escrito de resolución de conflictos.',
     },
   },
   sail: {

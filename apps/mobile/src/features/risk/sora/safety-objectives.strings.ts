@@ -7,7 +7,7 @@ export const safetyObjectiveStrings = defineStrings('safetyObjectives', {
     objective: 'Objective',
     robustness: 'Robustness',
     robustnessNote:
-      'Low needs a declaration. Medium needs a declaration backed by evidence. High needs verification by the authority or a third party.',
+      'Low robustness needs a declaration. Medium needs a declaration backed by evidence. High needs verification by the authority or a third party.',
     'oso.01': 'Operator competence',
     'oso.02': 'Competent designer and producer',
     'oso.03': 'Maintenance',

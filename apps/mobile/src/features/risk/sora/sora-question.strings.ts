@@ -70,7 +70,8 @@ export const soraQuestionStrings = defineStrings('soraQuestions', {
     'claimedArc.hint':
       'Annex C allows a lower class if the authority accepts your evidence. It’s recorded as your claim.',
     'arcJustification.label': 'Justification',
-    'arcJustification.hint': 'Name the traffic data, time limits or airspace rules you rely on.',
+    'arcJustification.hint':
+      'Your claim counts once you name the traffic data, time limits or airspace rules behind it.',
     'adjacentDensity.label': 'Population around the flight',
     'adjacentDensity.question': 'How populated is the adjacent area?',
     'adjacentDensity.hint': 'Use the average over the whole adjacent area.',
@@ -103,7 +104,7 @@ export const soraQuestionStrings = defineStrings('soraQuestions', {
     'takeOffMassKg.label': 'Masa al despegue',
     'takeOffMassKg.hint': 'Con batería, carga útil y depósito lleno. 249 g son 0,249 kg.',
     'groundArea.label': 'Personas en tierra',
-    'groundArea.question': '¿Quién hay en tierra?',
+    'groundArea.question': '¿Cuánta gente hay en tierra?',
     'groundArea.hint':
       'Usa la parte más poblada del volumen operacional y su margen. Si dudas, elige la opción con más gente.',
     'm1a.label': 'M1(A) Refugio',
@@ -150,7 +151,8 @@ export const soraQuestionStrings = defineStrings('soraQuestions', {
     'claimedArc.hint':
       'El anexo C permite una clase inferior si la autoridad acepta tus evidencias. Consta como declaración tuya.',
     'arcJustification.label': 'Justificación',
-    'arcJustification.hint': 'Indica los datos de tráfico, horarios o normas en los que te basas.',
+    'arcJustification.hint':
+      'Para que tu declaración cuente, indica los datos de tráfico, horarios o normas en los que se basa.',
     'adjacentDensity.label': 'Población en los alrededores',
     'adjacentDensity.question': '¿Cuánta población hay en el área adyacente?',
     'adjacentDensity.hint': 'Usa la media de toda el área adyacente.',

@@ -1,3 +1,4 @@
+import { preventLineBreaks } from '@hoverbook/core/text';
 import { Badge, Callout, DetailRow, List, ListRow, Sheet, Text } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
@@ -62,7 +63,7 @@ export function ZoneDetailSheet({ restriction, onClose }: ZoneDetailSheetProps):
         <Text variant="caption" color="tertiary">
           {t('sourceNote', {
             attribution: source.attribution,
-            date: formatLocalDate(source.dataDate),
+            date: preventLineBreaks(formatLocalDate(source.dataDate)),
           })}
         </Text>
       )}

@@ -1,3 +1,4 @@
+import { preventLineBreaks } from '@hoverbook/core/text';
 import { Callout, Icon, List, ListRow } from '@hoverbook/ui';
 import { type ReactNode, useState } from 'react';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
@@ -41,7 +42,7 @@ export function ZoneReportView({ report, onSelect }: ZoneReportViewProps): React
             <ListRow
               title={t('overheadCount', {
                 count: overheadRestrictions.length,
-                height: formatter.height.format(OPEN_CATEGORY_CEILING_M),
+                height: preventLineBreaks(formatter.height.format(OPEN_CATEGORY_CEILING_M)),
               })}
               titleColor="secondary"
               leading={<ZoneIcon layerId="overhead" />}

@@ -1,3 +1,4 @@
+import { preventLineBreaks } from '@hoverbook/core/text';
 import { Callout, MapSheet, Row, Skeleton, SkeletonGroup, Stack, radius } from '@hoverbook/ui';
 import { type ReactNode, useState } from 'react';
 import { commonStrings } from '../../../i18n/common.strings';
@@ -46,13 +47,16 @@ export function ZoneSheet({ location, onHeightChange }: ZoneSheetProps): ReactNo
   const statusTitle = t(isError ? 'notChecked' : 'checking');
   const coordinatesText = formatter.formatCoordinates(location.coordinates);
   // Far from any town, the name is the coordinates.
-  const subtitleParts = new Set([location.name, coordinatesText]);
+  const subtitle =
+    location.name === coordinatesText
+      ? coordinatesText
+      : `${location.name} · ${preventLineBreaks(coordinatesText)}`;
 
   return (
     <>
       <MapSheet
         title={report ? getReportTitle(report, formatter) : statusTitle}
-        subtitle={[...subtitleParts].join(' · ')}
+        subtitle={subtitle}
         onHeightChange={onHeightChange}
         // A new pin opens the sheet at its first row; a GPS update leaves it where it is.
         resetKey={location.source === 'gps' ? 'gps' : coordinatesText}

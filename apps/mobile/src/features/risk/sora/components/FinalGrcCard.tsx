@@ -1,4 +1,4 @@
-import { DetailRow, ListCard } from '@hoverbook/ui';
+import { DetailRow, List } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { useFormatter, useStrings } from '../../../../i18n/useLocale';
 import type { SoraEvaluation } from '../sora.rules';
@@ -24,7 +24,7 @@ export function FinalGrcCard({ evaluation }: { evaluation: SoraEvaluation }): Re
       evaluation={evaluation}
       caption={t('startingPoint', { value, reason })}
     >
-      <ListCard>
+      <List>
         <DetailRow label={tResult('intrinsicGrc')} value={String(intrinsicGrc.grc)} />
         {finalGrc.credits.map(({ mitigation, points }) => (
           <DetailRow
@@ -38,7 +38,7 @@ export function FinalGrcCard({ evaluation }: { evaluation: SoraEvaluation }): Re
           <DetailRow label={t('floor')} value={`+${finalGrc.unusedPoints}`} color="warning" />
         )}
         <DetailRow label={tResult('finalGrc')} value={String(finalGrc.grc)} />
-      </ListCard>
+      </List>
     </ResultCard>
   );
 }

@@ -1,3 +1,4 @@
+import { preventUnitLineBreaks } from '@hoverbook/core/unit-spacing';
 import { Card, Stack, Text } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { useFormatter } from '../../../../i18n/useLocale';
@@ -27,7 +28,7 @@ export function ResultCard({ name, evaluation, caption, children }: ResultCardPr
           {result.value}
         </Text>
         <Text variant="callout" color="secondary">
-          {caption ?? result.reason}
+          {preventUnitLineBreaks(caption ?? result.reason)}
         </Text>
       </Stack>
       {children}

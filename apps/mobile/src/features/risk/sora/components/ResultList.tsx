@@ -1,3 +1,4 @@
+import { preventUnitLineBreaks } from '@hoverbook/core/unit-spacing';
 import { ListCard, Row, spacing, Stack, Text } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -18,7 +19,7 @@ export function ResultList({ evaluation }: { evaluation: SoraEvaluation }): Reac
             </Text>
           </Row>
           <Text variant="caption" color="tertiary">
-            {reason}
+            {preventUnitLineBreaks(reason)}
           </Text>
         </Stack>
       ))}
