@@ -49,12 +49,13 @@ export function LogbookExportScreen({ navigation }: ScreenProps<'LogbookExport'>
   const input = { period, droneById, pilot, unreadableFlightCount };
   const isEmpty = period.flights.length === 0;
   const exceedsPdfLimit = period.flights.length > MAX_PDF_FLIGHT_COUNT;
+  const canSharePdf = !isEmpty && !exceedsPdfLimit;
   const footer = (
     <ExportButtons
       nameParts={[t('documentTitle'), period.range.fromDate ?? '', period.range.toDate ?? '']}
       buildDocument={() => buildLogbookDocument(input, formatter)}
       buildRows={() => buildLogbookCsvRows(input, formatter)}
-      isPdfDisabled={isEmpty || exceedsPdfLimit}
+      isPdfDisabled={!canSharePdf}
       isCsvDisabled={isEmpty}
     />
   );
@@ -82,9 +83,11 @@ export function LogbookExportScreen({ navigation }: ScreenProps<'LogbookExport'>
         <PeriodSummaryCard period={period} droneById={droneById} />
       )}
       <PilotDetailsCard pilot={pilot} />
-      <Text variant="caption" color="tertiary" align="center">
-        {t('formatsHint')}
-      </Text>
+      {canSharePdf && (
+        <Text variant="caption" color="tertiary" align="center">
+          {t('formatsHint')}
+        </Text>
+      )}
     </Screen>
   );
 }

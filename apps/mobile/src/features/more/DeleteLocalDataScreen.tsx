@@ -48,6 +48,7 @@ export function DeleteLocalDataScreen({ navigation }: ScreenProps<'DeleteLocalDa
         </Text>
         <Text color="secondary">{t('deleteIntro')}</Text>
       </Stack>
+      <Callout message={t('retentionNote')} />
       <ListCard>
         <ListRow
           icon="notebook-outline"
@@ -61,7 +62,6 @@ export function DeleteLocalDataScreen({ navigation }: ScreenProps<'DeleteLocalDa
           value={formatNumber(photos.length)}
         />
       </ListCard>
-      <Callout message={t('retentionNote')} />
     </Screen>
   );
 }

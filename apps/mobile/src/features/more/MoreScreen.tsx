@@ -38,9 +38,15 @@ export function MoreScreen(): ReactNode {
 
       <SectionHeader title={t('records')} size="small" />
       <ListCard>
-        <ListRow icon="quadcopter" title={t('drones')} onPress={() => navigate('Drones')} />
         <ListRow
-          icon="sprout-outline"
+          icon="quadcopter"
+          tone="brand"
+          title={t('drones')}
+          onPress={() => navigate('Drones')}
+        />
+        <ListRow
+          icon="sprout"
+          tone="success"
           title={t('agroReports')}
           onPress={() => navigate('AgroReports')}
         />

@@ -5,7 +5,7 @@ import {
   TEMPERATURE_UNITS,
   WIND_UNITS,
 } from '@hoverbook/core/units';
-import { Card, ChipGroup, Field, Text } from '@hoverbook/ui';
+import { Card, ChipGroup, Text } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
 import { useFormatter, useStrings } from '../../i18n/useLocale';
@@ -31,12 +31,13 @@ function UnitCard<Unit extends string>({
 }: UnitCardProps<Unit>): ReactNode {
   return (
     <Card>
-      <Field label={groupProps.label}>
-        <ChipGroup
-          {...groupProps}
-          options={units.map((unit) => ({ value: unit, label: getUnitLabel(unit) }))}
-        />
-      </Field>
+      <Text role="heading" variant="rowTitle">
+        {groupProps.label}
+      </Text>
+      <ChipGroup
+        {...groupProps}
+        options={units.map((unit) => ({ value: unit, label: getUnitLabel(unit) }))}
+      />
     </Card>
   );
 }

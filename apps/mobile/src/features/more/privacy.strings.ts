@@ -16,10 +16,10 @@ export const privacyStrings = defineStrings('privacy', {
       'While a screen shows traffic, the school’s server receives the place you check. It passes on only the surrounding area to the traffic feed.',
     'campus.title': 'Campus',
     'campus.text':
-      'If you sign in, your username and password go through the school’s server to the campus. Your password is never stored. Your courses and progress are kept in the school’s Firebase project.',
+      'If you sign in, your username and password go through the school’s server to the campus. Your password is never stored. Your courses and progress are kept in the school’s cloud (Google Firebase).',
     'cloudBackup.title': 'Cloud backup',
     'cloudBackup.text':
-      'Only if you turn it on, your logbook records go to the school’s Firebase project. Photos and flight tracks don’t.',
+      'If you turn it on, your logbook records go to the school’s cloud (Google Firebase). Photos and flight tracks don’t.',
     'files.title': 'Files and phone backups',
     'files.text':
       'Reports, images and backup files go only where you send them. Your phone’s own system backup may include Hoverbook’s data.',
@@ -39,10 +39,10 @@ export const privacyStrings = defineStrings('privacy', {
       'Mientras una pantalla muestra tráfico, el servidor de la escuela recibe el lugar que consultas. Al proveedor de tráfico solo le llega el área que lo rodea.',
     'campus.title': 'Campus',
     'campus.text':
-      'Si inicias sesión, tu usuario y tu contraseña llegan al campus a través del servidor de la escuela. La contraseña nunca se guarda. Tus cursos y tu progreso se guardan en el proyecto de Firebase de la escuela.',
+      'Si inicias sesión, tu usuario y tu contraseña llegan al campus a través del servidor de la escuela. La contraseña nunca se guarda. Tus cursos y tu progreso se guardan en la nube de la escuela (Google Firebase).',
     'cloudBackup.title': 'Copia en la nube',
     'cloudBackup.text':
-      'Solo si la activas, los registros de tu diario van al proyecto de Firebase de la escuela. Las fotos y las rutas, no.',
+      'Solo si la activas, los registros de tu diario van a la nube de la escuela (Google Firebase). Las fotos y las rutas, no.',
     'files.title': 'Archivos y copias del teléfono',
     'files.text':
       'Los informes, las imágenes y los archivos de copia solo van adonde tú los envíes. La copia de seguridad del propio teléfono puede incluir los datos de Hoverbook.',

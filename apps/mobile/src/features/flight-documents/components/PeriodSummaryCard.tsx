@@ -1,5 +1,6 @@
-import { Card, DetailRow, Divider, Stack, Text } from '@hoverbook/ui';
+import { DetailRow, ListCard, spacing, Stack, Text } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
 import { describeDateRange } from '../../flights/date-range.rules';
 import { flightStrings } from '../../flights/flights.strings';
@@ -17,8 +18,8 @@ export function PeriodSummaryCard({
   const flownDroneTotals = period.droneTotals.filter((totals) => totals.flightCount > 0);
 
   return (
-    <Card>
-      <Stack gap="xxs">
+    <ListCard>
+      <Stack gap="xxs" style={styles.total}>
         <Text variant="caption" color="tertiary">
           {tFlight('flightCount', { count: period.flights.length })} ·{' '}
           {describeDateRange(period.range, formatter)}
@@ -33,7 +34,8 @@ export function PeriodSummaryCard({
             value={formatDuration(periodMin)}
           />
         ))}
-        <Divider />
+      </Stack>
+      <Stack gap="none">
         <DetailRow label={t('broughtForward')} value={formatDuration(period.broughtForwardMin)} />
         <DetailRow
           label={t('totalTime')}
@@ -41,6 +43,8 @@ export function PeriodSummaryCard({
           color="brand"
         />
       </Stack>
-    </Card>
+    </ListCard>
   );
 }
+
+const styles = StyleSheet.create({ total: { paddingVertical: spacing.md } });

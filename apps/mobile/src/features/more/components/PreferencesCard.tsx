@@ -21,25 +21,25 @@ export function PreferencesCard({ onOpenUnits }: { onOpenUnits: () => void }): R
         <ListRow
           icon="ruler"
           title={t('units')}
-          detail={`${speed.symbol}, ${height.symbol}, ${temperature.symbol}`}
+          subtitle={`${speed.symbol}, ${height.symbol}, ${temperature.symbol}`}
           onPress={onOpenUnits}
         />
         <ListRow
           icon="arrow-expand-vertical"
           title={t('defaultHeight')}
-          detail={height.format(settings.defaultHeightM)}
+          subtitle={height.format(settings.defaultHeightM)}
           onPress={() => setOpenSheet('height')}
         />
         <ListRow
           icon="translate"
           title={t('language')}
-          detail={t(`language.${settings.language}`)}
+          subtitle={t(`language.${settings.language}`)}
           onPress={() => setOpenSheet('language')}
         />
         <ListRow
           icon="theme-light-dark"
           title={t('appearance')}
-          detail={t(`appearance.${settings.appearance}`)}
+          subtitle={t(`appearance.${settings.appearance}`)}
           onPress={() => setOpenSheet('appearance')}
         />
       </ListCard>
