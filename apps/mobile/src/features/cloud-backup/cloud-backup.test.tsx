@@ -1,7 +1,7 @@
 import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { loadSessionSample } from '../../../dev/sample-data/auth.sample';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton, pressControl } from '../../../test/user-actions';
+import { pressButton } from '../../../test/user-actions';
 import { seedWholeLogbook } from '../../../test/whole-logbook';
 import { sessionValue } from '../auth/session.schema';
 import { droneCollection } from '../drones/drone.schema';
