@@ -1,6 +1,6 @@
 import { ThemeProvider } from '@hoverbook/ui';
 import { type ReactNode, useState } from 'react';
-import { Appearance, StyleSheet, View } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 import { useStore } from 'zustand';
 import { App } from '../src/bootstrap/App';
 import { ControlPanel } from './control-panel/ControlPanel';
@@ -12,6 +12,11 @@ interface DevAppProps {
   buttonPlacement: ButtonPlacement;
 }
 
+function SystemThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return <ThemeProvider scheme={scheme}>{children}</ThemeProvider>;
+}
+
 export function DevApp({ session, buttonPlacement }: DevAppProps): ReactNode {
   const { launchCount, dependencies } = useStore(session.store);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
@@ -21,9 +26,9 @@ export function DevApp({ session, buttonPlacement }: DevAppProps): ReactNode {
         <App key={launchCount} dependencies={dependencies} navigationRef={session.navigationRef} />
       </View>
       {isPanelOpen ? (
-        <ThemeProvider scheme={Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'}>
+        <SystemThemeProvider>
           <ControlPanel session={session} onClose={() => setIsPanelOpen(false)} />
-        </ThemeProvider>
+        </SystemThemeProvider>
       ) : (
         <ControlPanelButton
           modes={session.modes}

@@ -48,7 +48,7 @@ const ACTIONS: PanelAction[] = [
     execute: (session) => session.restartApp(),
   },
   {
-    icon: 'delete',
+    icon: 'trash-can-outline',
     tone: 'danger',
     title: 'Clear all data',
     subtitle: 'Back to a fresh install',

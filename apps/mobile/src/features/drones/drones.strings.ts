@@ -64,7 +64,7 @@ export const droneStrings = defineStrings('drones', {
     active: 'Activo',
     makeActive: 'Usar este dron',
     archived: 'Archivados',
-    archivedNote: 'Los drones archivados conservan sus vuelos y sus horas.',
+    archivedNote: 'Los drones archivados conservan sus vuelos y horas.',
     flown: '{{duration}} de vuelo',
     notFlown: 'Sin vuelos',
     restore: 'Restaurar',

@@ -48,7 +48,9 @@ function OutlookSummary({ outlook }: { outlook: Outlook }): ReactNode {
         <Row gap="md">
           <Icon name={icon} size={52} tintColor={colors[tone].solid} />
           <Stack gap="none" fill>
-            <Text variant="display">{tVerdict(verdict)}</Text>
+            <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+              {tVerdict(verdict)}
+            </Text>
             <Text color="secondary">{summary}</Text>
           </Stack>
         </Row>

@@ -64,4 +64,4 @@ export function DroneCard({ drone, summary, isActive, onPress }: DroneCardProps)
 }
 
 // Fits a range with a negative minimum, so that the columns of all cards align.
-const styles = StyleSheet.create({ temperature: { minWidth: 100 } });
+const styles = StyleSheet.create({ temperature: { minWidth: 96 } });

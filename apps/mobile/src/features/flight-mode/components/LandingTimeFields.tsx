@@ -1,4 +1,4 @@
-import { Callout, CheckboxRow, ListCard, Text } from '@hoverbook/ui';
+import { Callout, CheckboxRow, ListCard, Stack, Text } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { DateTimeField } from '../../../components/DateTimeField';
@@ -44,18 +44,20 @@ export function LandingTimeFields({
         maxMs={getLatestLandingMs(flight)}
         error={landing.fieldState.error?.message}
       />
-      <ListCard>
-        <CheckboxRow
-          label={t('confirmLanding')}
-          value={confirmation.field.value}
-          onChange={confirmation.field.onChange}
-        />
-      </ListCard>
-      {confirmation.fieldState.error && (
-        <Text role="alert" variant="caption" color="danger">
-          {confirmation.fieldState.error.message}
-        </Text>
-      )}
+      <Stack gap="xs">
+        <ListCard>
+          <CheckboxRow
+            label={t('confirmLanding')}
+            value={confirmation.field.value}
+            onChange={confirmation.field.onChange}
+          />
+        </ListCard>
+        {confirmation.fieldState.error && (
+          <Text role="alert" variant="caption" color="danger">
+            {confirmation.fieldState.error.message}
+          </Text>
+        )}
+      </Stack>
     </>
   );
 }

@@ -110,7 +110,7 @@ const useStyles = defineStyles(({ colors }) => ({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.xxs,
-    paddingVertical: spacing.md,
+    paddingVertical: 10,
     borderRadius: radius.button,
     backgroundColor: colors.surface,
   },
