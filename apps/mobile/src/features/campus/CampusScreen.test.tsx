@@ -205,7 +205,7 @@ describe('an interactive video', () => {
     await pressButton('Send again');
 
     expect(await screen.findByText('Your result is saved on the campus.')).toBeOnTheScreen();
-    expect(screen.getByText('You scored 3 of 4')).toBeOnTheScreen();
+    expect(screen.getByText('Points: 3 of 4')).toBeOnTheScreen();
   });
 
   it('opens the campus for a YouTube source', async () => {

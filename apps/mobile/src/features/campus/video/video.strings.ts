@@ -25,7 +25,7 @@ export const videoStrings = defineStrings('campusVideo', {
     plainNote:
       'Watch to the end to complete this lesson. If you leave, it resumes where you stopped.',
     finished: 'Video finished',
-    score: 'You scored {{score}} of {{maxScore}}',
+    score: 'Points: {{score}} of {{maxScore}}',
     sending: 'Sending your result to the campus…',
     sent: 'Your result is saved on the campus.',
     failed: 'The campus hasn’t confirmed your result. Your answers are kept on this phone.',
@@ -62,7 +62,7 @@ export const videoStrings = defineStrings('campusVideo', {
     plainNote:
       'Míralo hasta el final para completar la lección. Si sales, continuará donde lo dejaste.',
     finished: 'Vídeo terminado',
-    score: 'Has conseguido {{score}} de {{maxScore}}',
+    score: 'Puntos: {{score}} de {{maxScore}}',
     sending: 'Enviando tu resultado al campus…',
     sent: 'Tu resultado se ha guardado en el campus.',
     failed:

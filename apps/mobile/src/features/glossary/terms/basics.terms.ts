@@ -121,7 +121,7 @@ export const BASICS_TERMS = {
     citation: 'Reg. (EU) 2019/947, Article 2(34)',
     definition: {
       en: 'The time from the end of civil twilight in the evening to its start in the morning. It begins a little after sunset and ends a little before sunrise.',
-      es: 'El tiempo entre el final del crepúsculo civil de la tarde y el comienzo del de la mañana. Empieza algo después de la puesta de sol y acaba algo antes del amanecer.',
+      es: 'El tiempo entre el final del crepúsculo civil vespertino y el comienzo del matutino. Empieza algo después de la puesta de sol y acaba algo antes del amanecer.',
     },
   },
   'minimum-age': {

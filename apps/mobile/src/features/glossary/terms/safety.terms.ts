@@ -92,7 +92,7 @@ export const SAFETY_TERMS = {
     actId: '32014R0376',
     citation: 'Reg. (EU) 376/2014, Article 3(2)',
     definition: {
-      en: 'For drones that need no certificate or declaration, the EU reporting rules apply only when someone is killed or seriously injured, or a manned aircraft is involved. For other drones they apply in full.',
+      en: 'For drones that need no certificate or declaration, the EU reporting rules apply only when someone is killed or seriously injured, or a crewed aircraft is involved. For other drones they apply in full.',
       es: 'Para los drones que no necesitan certificado ni declaración, las normas de notificación de la UE solo se aplican si hay muertos o heridos graves o interviene una aeronave tripulada. Para los demás se aplican por completo.',
     },
   },

@@ -29,7 +29,7 @@ export const SORA_TERMS = {
     actId: 'sora-amc',
     citation: 'AMC1 Article 11, Annex I, I.9',
     definition: {
-      en: 'How likely you are to meet a manned aircraft, from ARC-a (lowest) to ARC-d (highest). The initial class comes from the airspace; the residual class is what remains after strategic mitigations.',
+      en: 'How likely you are to meet a crewed aircraft, from ARC-a (lowest) to ARC-d (highest). The initial class comes from the airspace; the residual class is what remains after strategic mitigations.',
       es: 'La probabilidad de encontrarte con una aeronave tripulada, de ARC-a (la menor) a ARC-d (la mayor). La clase inicial depende del espacio aéreo; la residual es la que queda tras las mitigaciones estratégicas.',
     },
   },
@@ -41,7 +41,7 @@ export const SORA_TERMS = {
     actId: 'sora-amc',
     citation: 'AMC1 Article 11, Annex I, I.12',
     definition: {
-      en: 'One of twelve groups of airspace with a similar amount of manned traffic, such as near an airport or low over the countryside. It gives the initial air risk class.',
+      en: 'One of twelve groups of airspace with a similar amount of crewed traffic, such as near an airport or low over the countryside. It gives the initial air risk class.',
       es: 'Uno de los doce grupos de espacio aéreo con un nivel parecido de tráfico tripulado, como cerca de un aeropuerto o a baja altura sobre el campo. Determina la clase inicial de riesgo en aire.',
     },
   },
@@ -50,7 +50,7 @@ export const SORA_TERMS = {
     actId: 'sora-amc',
     citation: 'AMC1 Article 11, Annex I, I.18',
     definition: {
-      en: 'Airspace where manned aircraft aren’t expected: reserved or restricted airspace or, if the authority accepts it, very low or very close to obstacles. It is rated ARC-a.',
+      en: 'Airspace where crewed aircraft aren’t expected: reserved or restricted airspace or, if the authority accepts it, very low or very close to obstacles. It is rated ARC-a.',
       es: 'Espacio aéreo donde no se esperan aeronaves tripuladas: reservado o restringido o, si la autoridad lo acepta, muy bajo o muy cerca de obstáculos. Se clasifica como ARC-a.',
     },
   },
@@ -132,7 +132,7 @@ export const SORA_TERMS = {
     citation: 'AMC1 Article 11, S.4.8',
     definition: {
       en: 'The measures that keep the drone from leaving its operational volume. The level needed (low, medium or high) depends on the drone, the SAIL and how many people are in the adjacent area.',
-      es: 'Las medidas que impiden que el dron salga de su volumen operacional. El nivel necesario (bajo, medio o alto) depende del dron, del SAIL y de cuánta gente hay en la zona adyacente.',
+      es: 'Las medidas que impiden que el dron salga de su volumen operacional. El nivel necesario (bajo, medio o alto) depende del dron, del SAIL y de cuánta gente hay en el área adyacente.',
     },
   },
   oso: {

@@ -1,15 +1,8 @@
 import { TRAFFIC_RADIUS_M } from '@hoverbook/core/traffic';
-import {
-  Button,
-  type IconName,
-  List,
-  ListRow,
-  MapSheet,
-  SectionHeader,
-  SkeletonList,
-} from '@hoverbook/ui';
+import { Button, type IconName, List, ListRow, MapSheet, SectionHeader } from '@hoverbook/ui';
 import type { ReactNode } from 'react';
 import { CreditLinks } from '../../../components/CreditLinks';
+import { SheetListSkeleton } from '../../../components/SheetListSkeleton';
 import { commonStrings } from '../../../i18n/common.strings';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
 import { useIsOnline } from '../../../platform/useIsOnline';
@@ -87,7 +80,7 @@ export function TrafficSheet({
       restingFraction={0.36}
       {...sheetProps}
     >
-      {status === 'connecting' && contacts.length === 0 && <SkeletonList rowCount={2} />}
+      {status === 'connecting' && contacts.length === 0 && <SheetListSkeleton rowCount={2} />}
       {status === 'unavailable' && (
         <Button
           label={tCommon('tryAgain')}

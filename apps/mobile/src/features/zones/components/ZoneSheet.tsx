@@ -1,6 +1,7 @@
 import { preventLineBreaks } from '@hoverbook/core/text';
-import { Callout, MapSheet, Row, Skeleton, SkeletonGroup, Stack, radius } from '@hoverbook/ui';
+import { Callout, MapSheet } from '@hoverbook/ui';
 import { type ReactNode, useState } from 'react';
+import { SheetListSkeleton } from '../../../components/SheetListSkeleton';
 import { commonStrings } from '../../../i18n/common.strings';
 import { useFormatter, useStrings } from '../../../i18n/useLocale';
 import { LocationNotice } from '../../locations/LocationNotice';
@@ -13,27 +14,9 @@ import { OfficialMapButton } from './OfficialMapButton';
 import { ZoneDetailSheet } from './ZoneDetailSheet';
 import { ZoneReportView } from './ZoneReportView';
 
-const SKELETON_ROW_COUNT = 5;
-
 interface ZoneSheetProps {
   location: Pick<CurrentLocation, 'coordinates' | 'name' | 'source'>;
   onHeightChange: (height: number) => void;
-}
-
-function RestrictionsSkeleton(): ReactNode {
-  return (
-    <SkeletonGroup>
-      {Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
-        <Row key={rowIndex} gap="md">
-          <Skeleton width={40} height={40} borderRadius={radius.tile} />
-          <Stack gap="sm" fill>
-            <Skeleton width="70%" />
-            <Skeleton width="45%" />
-          </Stack>
-        </Row>
-      ))}
-    </SkeletonGroup>
-  );
 }
 
 /** Lists the restrictions around `location`. */
@@ -62,7 +45,7 @@ export function ZoneSheet({ location, onHeightChange }: ZoneSheetProps): ReactNo
         resetKey={location.source === 'gps' ? 'gps' : coordinatesText}
       >
         <LocationNotice />
-        {isPending && <RestrictionsSkeleton />}
+        {isPending && <SheetListSkeleton rowCount={5} />}
         {isError && (
           <Callout
             tone="danger"
