@@ -32,7 +32,7 @@ function useBottomOffset(): number {
 }
 
 /** Returns the height that the tab bar and the banner cover at the bottom of the tab `tabName`. */
-export function useCoveredHeight(tabName: keyof TabRoutes): number {
+export function useCoveredHeight(tabName: string): number {
   const hasBanner = useRunningFlight() !== undefined && tabName !== 'Flight';
   const bannerHeight = hasBanner ? RUNNING_FLIGHT_BANNER_HEIGHT + BANNER_GAP : 0;
   return useBottomOffset() + TAB_BAR_HEIGHT + bannerHeight;
@@ -52,13 +52,14 @@ export function AppTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const isFocused = useIsFocused();
   const runningFlight = useRunningFlight();
   const activeTabName = state.routeNames[state.index] ?? 'Before';
+  const coveredHeight = useCoveredHeight(activeTabName);
   // The in-progress screen is dark in both schemes.
   const isOnRunningFlight = runningFlight !== undefined && activeTabName === 'Flight';
 
   return (
     <ThemeProvider scheme={isOnRunningFlight ? 'dark' : scheme}>
       {isOnRunningFlight && isFocused && <StatusBar style="light" />}
-      <BottomFade height={bottom + TAB_BAR_HEIGHT / 2} />
+      <BottomFade height={coveredHeight - TAB_BAR_HEIGHT / 2} />
       <View style={[styles.container, { bottom }]}>
         {runningFlight && !isOnRunningFlight && (
           <RunningFlightBanner

@@ -5,7 +5,7 @@ import type { MapBounds } from '../../platform/map-view';
 import { type BoundingBox, createBoxAround } from './bounding-box';
 import { decodePolygons } from './geometry-codec';
 import type { Zone } from './zone';
-import { isOverheadZone, QUERY_RADIUS_M } from './zone-query.rules';
+import { isOverheadZone } from './zone-query.rules';
 
 /** In the legend's order. The map draws the first on top. */
 export const ZONE_LAYER_IDS = [...ZONE_TYPES, 'overhead'] as const;
