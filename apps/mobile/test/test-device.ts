@@ -34,15 +34,13 @@ export class TestDevice {
   }
 
   signIn(userId: string): void {
-    this.database
-      .getValue(sessionValue)
-      .set({
-        userId,
-        username: userId,
-        displayName: 'Demo student',
-        tokenRef: TOKEN_REF,
-        isExpired: false,
-      });
+    this.database.getValue(sessionValue).set({
+      userId,
+      username: userId,
+      displayName: 'Demo student',
+      tokenRef: TOKEN_REF,
+      isExpired: false,
+    });
   }
 
   async turnBackupOn(userId = 'campus-1'): Promise<void> {

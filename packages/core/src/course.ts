@@ -6,7 +6,10 @@ import {
   mediaSchema,
   webUrlSchema,
 } from './lesson-block';
-import { isoInstantSchema } from './time';
+import { HOUR_MS, isoInstantSchema } from './time';
+
+/** How long a live class with no end time counts as running. */
+export const ASSUMED_CLASS_DURATION_MS = 2 * HOUR_MS;
 
 /** `null` while unlocked. An empty string means locked with no stated reason. */
 const lockReasonSchema = z.string().nullable();

@@ -1,5 +1,5 @@
 import { CampusError } from '@hoverbook/core/campus-error';
-import type { LiveClass } from '@hoverbook/core/course';
+import { ASSUMED_CLASS_DURATION_MS, type LiveClass } from '@hoverbook/core/course';
 import { SECOND_MS } from '@hoverbook/core/time';
 import { z } from 'zod';
 import { convertHtmlToBlocks, convertHtmlToText } from '../moodle/html-blocks';
@@ -11,8 +11,7 @@ import { getUnlockedLesson, recoverFromFailure, type StudentContext } from './st
 const HOUR_S = 3600;
 const SEARCH_BEFORE_S = 12 * HOUR_S;
 const SEARCH_AFTER_S = 180 * 24 * HOUR_S;
-/** How long a class with no end time counts as running. */
-const ASSUMED_DURATION_S = 2 * HOUR_S;
+const ASSUMED_DURATION_S = ASSUMED_CLASS_DURATION_MS / SECOND_MS;
 
 const eventSchema = z.object({
   id: z.int(),

@@ -3,7 +3,7 @@ import { createMemoryWriteHandle } from '../../../dev/memory-file-handles';
 import { TEST_NOW } from '../../../test/builders';
 import { TestDevice } from '../../../test/test-device';
 import { seedWholeLogbook } from '../../../test/whole-logbook';
-import { addPhoto, exportBytes, ignoreProgress } from './__fixtures__/backup-bytes';
+import { addPhoto, exportBytes, ignoreProgress } from '../../../test/backup-bytes';
 import { exportBackup } from './backup-export.service';
 import { lastBackupFileValue } from './backup-file.schema';
 import { calculateLogbookChecksum } from './logbook-checksum';

@@ -5,7 +5,7 @@ import { buildFlight, buildRunningFlight } from '../../../test/builders';
 import { TestDevice } from '../../../test/test-device';
 import { readWholeLogbook, seedWholeLogbook } from '../../../test/whole-logbook';
 import { DEFAULT_SETTINGS, settingsValue } from '../settings/settings.schema';
-import { addPhoto, exportBytes, ignoreProgress } from './__fixtures__/backup-bytes';
+import { addPhoto, exportBytes, ignoreProgress } from '../../../test/backup-bytes';
 import { restoreBackup } from './backup-restore.service';
 import { verifyBackup } from './backup-verification.service';
 

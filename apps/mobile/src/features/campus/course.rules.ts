@@ -1,7 +1,11 @@
-import type { CampusContent, Course, Lesson, LiveClass } from '@hoverbook/core/course';
-import { HOUR_MS } from '@hoverbook/core/time';
+import {
+  ASSUMED_CLASS_DURATION_MS,
+  type CampusContent,
+  type Course,
+  type Lesson,
+  type LiveClass,
+} from '@hoverbook/core/course';
 
-const ASSUMED_CLASS_DURATION_MS = 2 * HOUR_MS;
 const VIEWED_CONTENT_KINDS = ['article', 'file', 'link'];
 const SUBMITTED_STATUSES = ['submitted', 'graded', 'passed'];
 

@@ -24,7 +24,7 @@ export const BOE: LegalPublisher = {
 };
 
 /** EASA's reuse terms differ from those of legislation, so the app only links to its text. */
-export const EASA: LegalPublisher = {
+const EASA: LegalPublisher = {
   name: 'EASA',
   attribution: '© European Union Aviation Safety Agency',
   language: 'en',

@@ -1,8 +1,8 @@
-import { createMemoryWriteHandle } from '../../../../dev/memory-file-handles';
-import { buildFlightPhoto } from '../../../../test/builders';
-import type { TestDevice } from '../../../../test/test-device';
-import { flightPhotoCollection } from '../../flights/flight-photo.schema';
-import { exportBackup } from '../backup-export.service';
+import { createMemoryWriteHandle } from '../dev/memory-file-handles';
+import { buildFlightPhoto } from './builders';
+import type { TestDevice } from './test-device';
+import { flightPhotoCollection } from '../src/features/flights/flight-photo.schema';
+import { exportBackup } from '../src/features/backup-file/backup-export.service';
 
 export function ignoreProgress(): void {}
 
