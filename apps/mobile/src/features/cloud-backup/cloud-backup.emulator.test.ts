@@ -5,6 +5,7 @@
  */
 import { BackupRejectedError } from '@hoverbook/core/cloud-backup';
 import { deleteApp, getApps } from 'firebase/app';
+import { setLogLevel } from 'firebase/firestore/lite';
 import { startLocalServers } from '../../../../functions/dev/local-servers';
 import { SAMPLE_ACCOUNT } from '../../../../functions/dev/sample-campus/sample-account';
 import { createEmulatorServices } from '../../../dev/emulator-services';
@@ -23,6 +24,7 @@ let remote;
 let device;
 
 beforeAll(async () => {
+  setLogLevel('error'); // The SDK logs a warning for every denied request.
   const servers = await startLocalServers();
   const network = { isOnline: () => true, subscribe: jest.fn() };
   const secureStore = createFakeSecureStore(new MemoryKeyValueStore());

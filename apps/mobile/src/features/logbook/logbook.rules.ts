@@ -28,41 +28,51 @@ export type LogbookItem =
   | { kind: 'month'; key: string; firstDate: string; durationMin: number }
   | { kind: 'flight'; key: string; flight: Flight; isFirst: boolean; isLast: boolean };
 
-/** Records are immutable, so each is normalized once and not on every keystroke. */
-const searchTextCache = new WeakMap<Flight, string>();
+/** The array is replaced on every write, so its text is normalized once and not per keystroke. */
+const searchTextsCache = new WeakMap<readonly Flight[], string[]>();
 
-function getSearchText(flight: Flight): string {
-  let searchText = searchTextCache.get(flight);
-  if (searchText === undefined) {
-    searchText = normalizeSearchText(`${flight.placeName} ${flight.remarks}`);
-    searchTextCache.set(flight, searchText);
-  }
-  return searchText;
+function getSearchTexts(flights: readonly Flight[]): string[] {
+  const searchTexts =
+    searchTextsCache.get(flights) ??
+    flights.map((flight) => normalizeSearchText(`${flight.placeName} ${flight.remarks}`));
+  searchTextsCache.set(flights, searchTexts);
+  return searchTexts;
 }
 
-function findMatchingDroneIds(drones: readonly Drone[], term: string): Set<string> {
-  return new Set(
-    drones
-      .filter((drone) => normalizeSearchText(`${drone.name} ${drone.model}`).includes(term))
-      .map((drone) => drone.id),
-  );
+function findMatchingDroneIds(drones: readonly Drone[], term: string): string[] {
+  return drones
+    .filter((drone) => normalizeSearchText(`${drone.name} ${drone.model}`).includes(term))
+    .map((drone) => drone.id);
 }
 
 /** Every search term must occur in the flight's place, remarks or drone. */
+function searchFlights(
+  flights: readonly Flight[],
+  drones: readonly Drone[],
+  query: string,
+): readonly Flight[] {
+  const terms = splitSearchTerms(query).map((text) => ({
+    text,
+    droneIds: findMatchingDroneIds(drones, text),
+  }));
+  if (terms.length === 0) return flights;
+  const searchTexts = getSearchTexts(flights);
+  return flights.filter((flight, index) =>
+    terms.every(
+      ({ text, droneIds }) =>
+        searchTexts[index]?.includes(text) || droneIds.some((id) => id === flight.droneId),
+    ),
+  );
+}
+
 export function filterFlights(
   flights: readonly Flight[],
   drones: readonly Drone[],
   { query, droneId, operationType, dateRange }: LogbookFilter,
 ): Flight[] {
-  let matches = flights;
+  let matches = searchFlights(flights, drones, query);
   if (droneId) matches = matches.filter((flight) => flight.droneId === droneId);
   if (operationType) matches = matches.filter((flight) => flight.operationType === operationType);
-  for (const term of splitSearchTerms(query)) {
-    const droneIds = findMatchingDroneIds(drones, term);
-    matches = matches.filter(
-      (flight) => droneIds.has(flight.droneId) || getSearchText(flight).includes(term),
-    );
-  }
   return filterByDateRange(matches, dateRange);
 }
 
